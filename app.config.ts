@@ -1,0 +1,68 @@
+import type { ExpoConfig } from 'expo/config';
+
+import { version } from './package.json';
+
+const APP_ID = 'app.savingstracker';
+const GROUND = '#F8F4ED';
+
+/** Passkeys belong to the sync server's domain, so the phones must declare it. */
+const syncUrl = process.env.EXPO_PUBLIC_SYNC_URL;
+const passkeyDomains = syncUrl ? [`webcredentials:${new URL(syncUrl).hostname}`] : [];
+
+export default {
+	name: 'Savings Tracker',
+	slug: 'savings-tracker',
+	scheme: 'savings-tracker',
+	version,
+	orientation: 'portrait',
+	userInterfaceStyle: 'light',
+	backgroundColor: GROUND,
+	icon: './assets/icon.png',
+	ios: {
+		bundleIdentifier: APP_ID,
+		supportsTablet: true,
+		associatedDomains: passkeyDomains,
+		infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
+	},
+	android: {
+		package: APP_ID,
+		adaptiveIcon: {
+			foregroundImage: './assets/mark.png',
+			monochromeImage: './assets/mark.png',
+			backgroundColor: GROUND,
+		},
+		permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+		// The system photo picker needs no storage permission, and nothing draws over other apps.
+		blockedPermissions: [
+			'android.permission.READ_EXTERNAL_STORAGE',
+			'android.permission.WRITE_EXTERNAL_STORAGE',
+			'android.permission.SYSTEM_ALERT_WINDOW',
+		],
+	},
+	web: { output: 'single', favicon: './assets/favicon.png' },
+	plugins: [
+		// Routes load their own screens (`deferred`), so Home is not behind a chain of requests.
+		['expo-router', { asyncRoutes: { web: false } }],
+		[
+			'expo-splash-screen',
+			{ image: './assets/mark.png', imageWidth: 200, backgroundColor: GROUND },
+		],
+		[
+			'expo-notifications',
+			{ icon: './assets/notification.png', enableRemoteNotifications: false },
+		],
+		['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
+		[
+			'expo-image-picker',
+			{
+				photosPermission: 'Choose a photo for a savings goal.',
+				cameraPermission: false,
+				microphonePermission: false,
+			},
+		],
+		'expo-localization',
+		'@react-native-community/datetimepicker',
+		'./plugins/with-android-storage.js',
+	],
+	experiments: { typedRoutes: true, reactCompiler: true, chunking: { mode: 'granular' } },
+} satisfies ExpoConfig;

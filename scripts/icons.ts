@@ -1,0 +1,25 @@
+/** Draws the icon, splash, favicon and notification images from assets/mark.svg. */
+import { chromium } from '@playwright/test';
+
+import { palette } from '@/theme/tokens';
+
+import { browserOptions } from './browser';
+
+const IMAGES = {
+	icon: { size: 1024, zoom: 1.4, ground: palette.wash, filter: 'none' },
+	// Android crops an adaptive icon to its middle, which is where the mark stays.
+	mark: { size: 1024, zoom: 1, ground: 'none', filter: 'none' },
+	favicon: { size: 64, zoom: 1.9, ground: 'none', filter: 'none' },
+	notification: { size: 96, zoom: 1.8, ground: 'none', filter: 'brightness(0) invert(1)' },
+};
+
+const svg = await Bun.file('assets/mark.svg').text();
+const browser = await chromium.launch(browserOptions());
+for (const [name, { size, zoom, ground, filter }] of Object.entries(IMAGES)) {
+	const page = await browser.newPage({ viewport: { width: size, height: size } });
+	await page.setContent(
+		`<style>body{margin:0;overflow:hidden;background:${ground}}svg{display:block;scale:${zoom};filter:${filter}}</style>${svg}`
+	);
+	await page.screenshot({ path: `assets/${name}.png`, omitBackground: true });
+}
+await browser.close();
