@@ -1,0 +1,21 @@
+import type { KeyValueStore } from '@/db/storage';
+
+export class MemoryStore implements KeyValueStore {
+	constructor(readonly values = new Map<string, string>()) {}
+
+	async getItem(key: string): Promise<string | null> {
+		return this.values.get(key) ?? null;
+	}
+
+	async setItem(key: string, value: string): Promise<void> {
+		this.values.set(key, value);
+	}
+
+	async removeItem(key: string): Promise<void> {
+		this.values.delete(key);
+	}
+
+	async getAllKeys(): Promise<string[]> {
+		return [...this.values.keys()];
+	}
+}
