@@ -1,0 +1,3 @@
+import '@/theme/tailwind.css';
+
+export { AppShell as default } from '@/components/shell/app-shell';

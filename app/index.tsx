@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { HomeActions } from '@/components/home/home-actions';
+import { LatestEntries } from '@/components/home/latest-entries';
+import { SkipAgain } from '@/components/home/skip-again';
+import { TotalsStrip } from '@/components/home/totals-strip';
+import { Scroller } from '@/components/ui/screen';
+
+export default function Home(): ReactNode {
+	const { top } = useSafeAreaInsets();
+	return (
+		<View className="flex-1 bg-page">
+			<View className="bg-wash" style={{ height: top }} />
+			<Scroller>
+				<TotalsStrip />
+				<SkipAgain />
+				<LatestEntries />
+			</Scroller>
+			<HomeActions />
+		</View>
+	);
+}

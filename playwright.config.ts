@@ -1,0 +1,27 @@
+import { defineConfig } from '@playwright/test';
+
+import { browserOptions } from './scripts/browser';
+
+const PORT = process.env.E2E_PORT ?? '8790';
+
+export default defineConfig({
+	testDir: 'e2e',
+	testMatch: '*.journey.ts',
+	fullyParallel: true,
+	forbidOnly: Boolean(process.env.CI),
+	timeout: 90_000,
+	expect: { timeout: 15_000 },
+	reporter: 'list',
+	use: {
+		baseURL: `http://localhost:${PORT}`,
+		viewport: { width: 390, height: 844 },
+		locale: 'en-US',
+		timezoneId: 'America/New_York',
+		launchOptions: browserOptions(),
+	},
+	webServer: {
+		command: 'bun server/main.ts',
+		url: `http://127.0.0.1:${PORT}`,
+		env: { PORT },
+	},
+});

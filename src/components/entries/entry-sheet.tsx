@@ -1,0 +1,114 @@
+import { type ReactNode, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { checkDay } from '@/domain/calendar';
+import { carryFiling, filingOf } from '@/domain/filing';
+import type { Entry } from '@/domain/records';
+import { collect, useField } from '@/hooks/use-field';
+import { useBook } from '@/store/book';
+import { useClock } from '@/store/clock';
+import { editEntry, logEntry } from '@/store/entries';
+import { deleteRecord } from '@/store/undoable';
+
+import { AmountInput } from '../form/amount-input';
+import { FormSheet, useSaving } from '../sheet/form-sheet';
+import { Button } from '../ui/button';
+import { DayInput } from './day-input';
+import { DiffFooter, useActualField } from './diff-footer';
+import { FilingInputs } from './filing-inputs';
+import { LabelInput } from './label-input';
+import { usePurchaseFields } from './use-purchase-fields';
+
+/** The longest amount that fits a field of half the width. */
+const HALF_WIDTH_CHARACTERS = 7;
+
+/** Logs a new entry, or edits `entry`. */
+export default function EntrySheet({ entry }: { entry?: Entry }): ReactNode {
+	const today = useClock((clock) => clock.today);
+	const { fontScale } = useWindowDimensions();
+	const saving = useSaving();
+	const {
+		label,
+		amount: planned,
+		decimals,
+		adopt,
+	} = usePurchaseFields(entry && { ...entry, minor: entry.plannedMinor });
+	const actual = useActualField(decimals, entry);
+	// Travel can put an entry ahead of today, and it must stay editable there.
+	const latest = entry && entry.day > today ? entry.day : today;
+	const day = useField(entry?.day ?? today, (text) => checkDay(text, latest));
+	const [filing, setFiling] = useState(filingOf(entry));
+
+	const store = (values?: {
+		label: string;
+		planned: number;
+		actual?: number;
+		day: string;
+	}): Promise<void> | undefined => {
+		if (!values) return;
+		const input = {
+			label: values.label,
+			plannedMinor: values.planned,
+			actualMinor: values.actual ?? 0,
+			decimals,
+			day: day.edited ? values.day : undefined,
+			...filing,
+		};
+		return entry ? editEntry(entry, input) : logEntry(input);
+	};
+	const save = (): void => saving.run(() => store(collect({ label, planned, actual, day })));
+	const didntBuy = (): void => saving.run(() => store(collect({ label, planned, day })));
+
+	const pick = (earlier: Entry): void => {
+		const { digest, tier } = useBook.getState();
+		adopt(earlier);
+		if (!entry) setFiling(carryFiling(earlier, digest, tier));
+		actual.focus();
+	};
+
+	const longest = Math.max(planned.text.length, actual.text.length);
+	const stacked = longest * fontScale > HALF_WIDTH_CHARACTERS;
+	return (
+		<FormSheet
+			title={entry ? 'Edit entry' : 'New entry'}
+			saving={saving}
+			onSave={save}
+			edited={label.edited || planned.edited || actual.edited || day.edited}
+			footer={
+				<DiffFooter
+					plannedMinor={planned.checked.ok ? planned.checked.value : undefined}
+					actual={actual}
+					decimals={decimals}
+					onDidntBuy={didntBuy}
+				/>
+			}
+		>
+			<LabelInput field={label} autoFocus={!entry} onReturn={planned.focus} onPick={pick} />
+			<View className={stacked ? 'gap-2' : 'flex-row gap-3'}>
+				<AmountInput
+					name="Planned"
+					field={planned}
+					onReturn={actual.focus}
+					className={stacked ? '' : 'flex-1'}
+				/>
+				<AmountInput
+					name="Actual"
+					field={actual}
+					onReturn={save}
+					returnKeyType="done"
+					className={stacked ? '' : 'flex-1'}
+				/>
+			</View>
+			<DayInput field={day} latest={latest} />
+			<FilingInputs value={filing} onChange={setFiling} />
+			{entry && (
+				<Button
+					title="Delete"
+					look="link"
+					icon="trash-2"
+					onPress={() => saving.run(() => deleteRecord(entry, entry.label))}
+				/>
+			)}
+		</FormSheet>
+	);
+}

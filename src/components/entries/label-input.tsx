@@ -1,0 +1,77 @@
+import { type ReactNode, useState } from 'react';
+import { ScrollView } from 'react-native';
+
+import { suggestLabels } from '@/domain/habits';
+import { toMills } from '@/domain/money/amounts';
+import { writeMoney } from '@/domain/money/format';
+import type { Entry } from '@/domain/records';
+import { useEntries } from '@/hooks/use-entries';
+import type { Field } from '@/hooks/use-field';
+import { useBook } from '@/store/book';
+
+import { TextField } from '../form/text-field';
+import { Chip } from '../ui/chip';
+
+function Suggestions({
+	typed,
+	onPick,
+}: {
+	typed: string;
+	onPick: (earlier: Entry) => void;
+}): ReactNode {
+	const notation = useBook((book) => book.notation);
+	const recent = useBook((book) => book.digest.recent);
+	const matches = suggestLabels(useEntries() ?? recent, typed);
+	if (matches.length === 0) return null;
+	return (
+		<ScrollView
+			horizontal
+			keyboardShouldPersistTaps="always"
+			showsHorizontalScrollIndicator={false}
+			contentContainerClassName="gap-2"
+		>
+			{matches.map((earlier) => (
+				<Chip
+					key={earlier.id}
+					testID="suggestion"
+					tone="quiet"
+					label={earlier.label}
+					detail={writeMoney(toMills(earlier.plannedMinor, earlier.decimals), notation)}
+					className="max-w-64 py-1"
+					onPress={() => onPick(earlier)}
+				/>
+			))}
+		</ScrollView>
+	);
+}
+
+interface Props {
+	field: Field<string>;
+	autoFocus: boolean;
+	onReturn: () => void;
+	/** The user picked an earlier label; the form takes over the rest of that entry. */
+	onPick: (earlier: Entry) => void;
+}
+
+/** The Label field, which suggests earlier labels as it is typed. */
+export function LabelInput({ field, autoFocus, onReturn, onPick }: Props): ReactNode {
+	const [picked, setPicked] = useState<string>();
+	const pick = (earlier: Entry): void => {
+		setPicked(earlier.label);
+		field.setText(earlier.label);
+		onPick(earlier);
+	};
+	return (
+		<TextField
+			name="Label"
+			placeholder="What was it?"
+			field={field}
+			autoFocus={autoFocus}
+			onReturn={onReturn}
+		>
+			{field.edited && field.text !== picked && (
+				<Suggestions typed={field.text} onPick={pick} />
+			)}
+		</TextField>
+	);
+}

@@ -1,0 +1,37 @@
+import { useState } from 'react';
+
+import type { Decimals } from '@/domain/money/amounts';
+import { writeForField } from '@/domain/money/format';
+import type { Entry } from '@/domain/records';
+import { type AmountField, useAmountField, useDecimals } from '@/hooks/use-amount-field';
+import { type Field, useLabelField } from '@/hooks/use-field';
+import { useBook } from '@/store/book';
+
+interface PurchaseFields {
+	label: Field<string>;
+	amount: AmountField;
+	decimals: Decimals;
+	/** Takes an earlier entry's amount, unless the user has typed one. */
+	adopt: (earlier: Entry) => void;
+}
+
+/** A label and an amount: the start of every form about a purchase. */
+export function usePurchaseFields(initial?: {
+	label: string;
+	minor: number;
+	decimals: Decimals;
+}): PurchaseFields {
+	const notation = useBook((book) => book.notation);
+	const [decimals, setDecimals] = useDecimals(initial);
+	const [adopted, setAdopted] = useState('');
+	const label = useLabelField(initial?.label);
+	const amount = useAmountField({ decimals, initial });
+	const adopt = (earlier: Entry): void => {
+		if (amount.text !== adopted) return;
+		const text = writeForField(earlier.plannedMinor, earlier.decimals, notation);
+		setDecimals(earlier.decimals);
+		setAdopted(text);
+		amount.setText(text);
+	};
+	return { label, amount, decimals, adopt };
+}

@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Tap } from '../ui/button';
+import { Words } from '../ui/words';
+
+export interface Option<V extends string> {
+	value: V;
+	label: string;
+	detail?: string;
+}
+
+interface Props<V extends string> {
+	name: string;
+	options: readonly Option<V>[];
+	value: string;
+	onChange: (value: V) => void;
+}
+
+/** Radio buttons: side by side, or one a line where they have details. */
+export function Choices<V extends string>({ name, options, value, onChange }: Props<V>): ReactNode {
+	return (
+		<View role="radiogroup" aria-label={name} className="grow flex-row flex-wrap gap-2">
+			{options.map((option) => {
+				const chosen = option.value === value;
+				const tone = chosen ? 'page' : 'body';
+				return (
+					<Tap
+						key={option.value}
+						role="radio"
+						aria-checked={chosen}
+						onPress={() => onChange(option.value)}
+						// Browsers choose a radio with the space bar, which Pressable passes over.
+						onKeyDown={({ nativeEvent }) =>
+							nativeEvent.key === ' ' && onChange(option.value)
+						}
+						className={`min-h-12 grow flex-row flex-wrap content-center items-center gap-x-3 rounded-xl px-3 py-2 ${option.detail ? 'w-full justify-between' : 'justify-center'} ${chosen ? 'bg-body' : 'bg-sand'}`}
+					>
+						<Words variant="medium" tone={tone}>
+							{option.label}
+						</Words>
+						{option.detail !== undefined && (
+							<Words variant="small" tone={tone}>
+								{option.detail}
+							</Words>
+						)}
+					</Tap>
+				);
+			})}
+		</View>
+	);
+}

@@ -1,0 +1,54 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import type { ReactNode } from 'react';
+import { Platform, View } from 'react-native';
+
+import { type Day, FIRST_DAY, fromDate, toDate } from '@/domain/calendar';
+import { dateWords } from '@/domain/date-words';
+import type { Field } from '@/hooks/use-field';
+import { useBook } from '@/store/book';
+import { useClock } from '@/store/clock';
+import { palette } from '@/theme/tokens';
+
+import { Button } from '../ui/button';
+
+export interface DateInputProps {
+	name: string;
+	field: Field<Day>;
+	latest?: Day;
+}
+
+export function DateInput({ name, field, latest }: DateInputProps): ReactNode {
+	const locale = useBook((book) => book.region.locale);
+	const today = useClock((clock) => clock.today);
+	const picking = {
+		mode: 'date',
+		value: toDate(field.text),
+		minimumDate: toDate(FIRST_DAY),
+		maximumDate: latest ? toDate(latest) : undefined,
+		onValueChange: (_event: unknown, date: Date) => field.setText(fromDate(date)),
+	} as const;
+
+	if (Platform.OS === 'android') {
+		const shown = dateWords(field.text, today, locale);
+		return (
+			<Button
+				title={shown}
+				aria-label={`${name}, ${shown}`}
+				icon="calendar"
+				className="grow"
+				onPress={() => DateTimePickerAndroid.open(picking)}
+			/>
+		);
+	}
+	return (
+		<View className="min-h-12 items-start justify-center">
+			<DateTimePicker
+				{...picking}
+				accessibilityLabel={name}
+				display="compact"
+				themeVariant="light"
+				accentColor={palette.action}
+			/>
+		</View>
+	);
+}

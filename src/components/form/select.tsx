@@ -1,0 +1,68 @@
+import { Picker } from '@react-native-picker/picker';
+import { type ReactNode, useState } from 'react';
+import { Keyboard, Platform, View } from 'react-native';
+
+import { faces, palette } from '@/theme/tokens';
+
+import { Tap } from '../ui/button';
+import { Icon } from '../ui/icon';
+import { Words } from '../ui/words';
+import type { Option } from './choices';
+import { fieldBox, FieldFrame } from './field-frame';
+
+interface Props<V extends string> {
+	name: string;
+	options: readonly Option<V>[];
+	value: V;
+	onChange: (value: V) => void;
+}
+
+/** One of many, in the platform's picker. On iOS that is a tall wheel, so it opens on a tap. */
+export function Select<V extends string>({ name, options, value, onChange }: Props<V>): ReactNode {
+	const [open, setOpen] = useState(false);
+	const picker = (
+		<Picker
+			accessibilityLabel={name}
+			selectedValue={value}
+			onValueChange={onChange}
+			dropdownIconColor={palette.quiet}
+			style={{
+				minHeight: 46,
+				borderWidth: 0,
+				backgroundColor: 'transparent',
+				color: palette.body,
+				fontFamily: faces.regular,
+			}}
+			itemStyle={{ color: palette.body, fontFamily: faces.regular }}
+		>
+			{options.map((option) => (
+				<Picker.Item key={option.value} value={option.value} label={option.label} />
+			))}
+		</Picker>
+	);
+	if (Platform.OS !== 'ios') {
+		return (
+			<FieldFrame name={name}>
+				<View className={`justify-center ${fieldBox()}`}>{picker}</View>
+			</FieldFrame>
+		);
+	}
+	const chosen = options.find((option) => option.value === value)?.label ?? '';
+	return (
+		<FieldFrame name={name}>
+			<Tap
+				aria-label={`${name}, ${chosen}`}
+				aria-expanded={open}
+				className={`flex-row items-center gap-2 ${fieldBox()}`}
+				onPress={() => {
+					Keyboard.dismiss();
+					setOpen(!open);
+				}}
+			>
+				<Words className="flex-1">{chosen}</Words>
+				<Icon name={open ? 'chevron-up' : 'chevron-down'} />
+			</Tap>
+			{open && picker}
+		</FieldFrame>
+	);
+}

@@ -1,0 +1,48 @@
+import type { ComponentRef, ReactNode, Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+
+import type { Field } from '@/hooks/use-field';
+import { palette } from '@/theme/tokens';
+
+import { fieldBox, FieldFrame } from './field-frame';
+
+export interface InputProps extends TextInputProps {
+	ref?: Ref<ComponentRef<typeof TextInput>>;
+	name: string;
+	field: Field<unknown>;
+	/** What the keyboard's return key does. */
+	onReturn?: () => void;
+}
+
+/** The bare input, for fields that draw their own frame. */
+export function Input({ name, field, onReturn, className = '', ...props }: InputProps): ReactNode {
+	const { attach, text, setText, error } = field;
+	return (
+		<TextInput
+			ref={attach}
+			aria-label={name}
+			aria-invalid={error !== undefined}
+			value={text}
+			onChangeText={setText}
+			onSubmitEditing={onReturn}
+			// The keyboard stays up between fields. The web knows only the older prop.
+			submitBehavior="submit"
+			blurOnSubmit={false}
+			returnKeyType="next"
+			autoComplete="off"
+			placeholderTextColor={palette.quiet}
+			selectionColor={palette.edge}
+			className={`w-full py-2 ${fieldBox(error)} ${className}`}
+			{...props}
+		/>
+	);
+}
+
+export function TextField({ children, ...props }: InputProps): ReactNode {
+	return (
+		<FieldFrame name={props.name} error={props.field.error}>
+			<Input className="font-regular text-base" {...props} />
+			{children}
+		</FieldFrame>
+	);
+}

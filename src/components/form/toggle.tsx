@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { Pressable, Switch, View } from 'react-native';
+
+import { palette } from '@/theme/tokens';
+
+import { Hint, Words } from '../ui/words';
+
+interface Props {
+	name: string;
+	hint?: string;
+	value: boolean;
+	onChange: (value: boolean) => void;
+}
+
+/** The web gives a switch that is on a thumb colour of its own. */
+const WEB_THUMB = { activeThumbColor: palette.page };
+
+export function Toggle({ name, hint, value, onChange }: Props): ReactNode {
+	return (
+		<View className="flex-row items-center gap-3">
+			{/* The words widen the switch's target; screen readers and keyboards use the switch. */}
+			<Pressable
+				accessible={false}
+				tabIndex={-1}
+				className="min-h-11 flex-1 justify-center"
+				onPress={() => onChange(!value)}
+			>
+				<Words variant="medium">{name}</Words>
+				{hint !== undefined && <Hint>{hint}</Hint>}
+			</Pressable>
+			<Switch
+				aria-label={name}
+				value={value}
+				onValueChange={onChange}
+				trackColor={{ false: palette.edge, true: palette.kept }}
+				thumbColor={palette.page}
+				{...WEB_THUMB}
+			/>
+		</View>
+	);
+}

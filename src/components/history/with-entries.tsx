@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import type { Entry } from '@/domain/records';
+import { useEntries } from '@/hooks/use-entries';
+import { loadHistory, useHistoryLoad } from '@/store/history';
+import { palette } from '@/theme/tokens';
+
+import { Button } from '../ui/button';
+import { Blank } from '../ui/section';
+
+/** Draws its content once the whole history is read. A failed read is never shown as empty. */
+export function WithEntries({
+	children,
+}: {
+	children: (entries: readonly Entry[]) => ReactNode;
+}): ReactNode {
+	const entries = useEntries();
+	const problem = useHistoryLoad((state) => state.problem);
+	if (entries) return children(entries);
+	if (!problem)
+		return (
+			<ActivityIndicator aria-label="Loading" color={palette.quiet} className="grow p-8" />
+		);
+	return (
+		<Blank icon="hard-drive" title="Your history did not open" text={problem}>
+			<Button title="Try again" onPress={() => void loadHistory()} />
+		</Blank>
+	);
+}

@@ -1,0 +1,74 @@
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { View } from 'react-native';
+
+import { diffOf } from '@/domain/entries';
+import { keepPlaces, usualSkips } from '@/domain/habits';
+import { foldLabel } from '@/domain/label';
+import { writeMoney } from '@/domain/money/format';
+import type { Entry } from '@/domain/records';
+import { onForeground } from '@/services/foreground';
+import { useBook } from '@/store/book';
+import { useClock } from '@/store/clock';
+import { skipAgain } from '@/store/entries';
+import { attempt } from '@/store/notices';
+
+import { Chip } from '../ui/chip';
+import { Divider } from '../ui/section';
+
+/** A second tap on a chip within this time of its save is a slip of the thumb. */
+const DOUBLE_TAP_MS = 600;
+
+/** The usual skips. They keep their places until the app next comes to the front. */
+function useSteadySkips(): Entry[] {
+	const recent = useBook((book) => book.digest.recent);
+	const today = useClock((clock) => clock.today);
+	const [shown, setShown] = useState(() => ({ recent, skips: usualSkips(recent, today) }));
+	if (shown.recent !== recent)
+		setShown({ recent, skips: keepPlaces(shown.skips, usualSkips(recent, today)) });
+	useEffect(
+		() => onForeground(() => setShown({ recent, skips: usualSkips(recent, today) })),
+		[recent, today]
+	);
+	return shown.skips;
+}
+
+function SkipChip({ skip }: { skip: Entry }): ReactNode {
+	const notation = useBook((book) => book.notation);
+	const resting = useRef(false);
+	const log = (): void => {
+		if (resting.current) return;
+		resting.current = true;
+		attempt(
+			skipAgain(skip).finally(() =>
+				setTimeout(() => (resting.current = false), DOUBLE_TAP_MS)
+			)
+		);
+	};
+	const amount = writeMoney(diffOf(skip), notation);
+	return (
+		<Chip
+			testID="skip-again"
+			accessibilityHint="Logs this as not bought"
+			tone="kept"
+			label={skip.label}
+			detail={amount}
+			className={amount.length > 13 ? 'w-full' : 'w-2/5 grow'}
+			onPress={log}
+		/>
+	);
+}
+
+export function SkipAgain(): ReactNode {
+	const skips = useSteadySkips();
+	if (skips.length === 0) return null;
+	return (
+		<>
+			<Divider title="Skip again" />
+			<View className="flex-row flex-wrap gap-2 px-5 pt-1">
+				{skips.map((skip) => (
+					<SkipChip key={foldLabel(skip.label)} skip={skip} />
+				))}
+			</View>
+		</>
+	);
+}

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+
+import { CURRENCIES } from '@/domain/money/currencies';
+import { useBook } from '@/store/book';
+import { attempt } from '@/store/notices';
+import { choosePreference } from '@/store/settings';
+
+import { Choices } from '../form/choices';
+import { FieldFrame } from '../form/field-frame';
+import { Select } from '../form/select';
+import { Section } from '../ui/section';
+import { Hint } from '../ui/words';
+
+const CURRENCY_OPTIONS = CURRENCIES.map(({ code, name }) => ({
+	value: code,
+	label: `${code} · ${name}`,
+}));
+const WEEK_OPTIONS = [
+	{ value: 'mon', label: 'Monday' },
+	{ value: 'sun', label: 'Sunday' },
+] as const;
+
+export function MoneySettings(): ReactNode {
+	const currency = useBook((book) => book.currency);
+	const weekStart = useBook((book) => book.weekStart);
+	return (
+		<Section>
+			<Select
+				name="Currency"
+				options={CURRENCY_OPTIONS}
+				value={currency}
+				onChange={(code) => attempt(choosePreference('currency', code))}
+			/>
+			<Hint>This changes the symbol and converts nothing: 25.50 stays 25.50.</Hint>
+			<FieldFrame name="Week starts on">
+				<Choices
+					name="Week starts on"
+					options={WEEK_OPTIONS}
+					value={weekStart}
+					onChange={(day) => attempt(choosePreference('weekStart', day))}
+				/>
+			</FieldFrame>
+		</Section>
+	);
+}

@@ -1,0 +1,34 @@
+import { type ReactNode, useState } from 'react';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+/** Room under a focused field for the line that shows how it was read. */
+const READING_LINE = 32;
+
+export interface AboveKeyboardProps {
+	footer: ReactNode;
+	children: ReactNode;
+}
+
+/** Fields that scroll clear of the keyboard, over a footer that rides on top of it. */
+export function AboveKeyboard({ footer, children }: AboveKeyboardProps): ReactNode {
+	const { bottom } = useSafeAreaInsets();
+	const [footerHeight, setFooterHeight] = useState(0);
+	return (
+		<>
+			<KeyboardAwareScrollView
+				bottomOffset={footerHeight - bottom + READING_LINE}
+				keyboardShouldPersistTaps="handled"
+				style={{ flex: 1 }}
+			>
+				{children}
+			</KeyboardAwareScrollView>
+			<KeyboardStickyView
+				offset={{ opened: bottom }}
+				onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+			>
+				{footer}
+			</KeyboardStickyView>
+		</>
+	);
+}

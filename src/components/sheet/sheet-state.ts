@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+import { create } from 'zustand';
+
+import { notify } from '@/store/notices';
+
+/** A closing sheet covers the screen this long, so that the second tap of two lands on nothing. */
+const CLOSING_MS = 320;
+
+interface SheetState {
+	sheet: ReactElement | null;
+	/** Counts openings. Each gets a new form. */
+	serial: number;
+	closing: boolean;
+}
+
+export const useSheet = create<SheetState>(() => ({ sheet: null, serial: 0, closing: false }));
+
+let removal: ReturnType<typeof setTimeout> | undefined;
+
+/** Shows a sheet, in place of any that is open. */
+export function openSheet(sheet: ReactElement): void {
+	clearTimeout(removal);
+	notify(null);
+	useSheet.setState(({ serial }) => ({ sheet, serial: serial + 1, closing: false }));
+}
+
+export function closeSheet(): void {
+	const { sheet, closing } = useSheet.getState();
+	if (!sheet || closing) return;
+	Keyboard.dismiss();
+	useSheet.setState({ closing: true });
+	removal = setTimeout(() => useSheet.setState({ sheet: null, closing: false }), CLOSING_MS);
+}

@@ -1,0 +1,98 @@
+import BottomSheet, {
+	BottomSheetBackdrop,
+	type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import { type ComponentRef, type ReactNode, useEffect, useRef } from 'react';
+import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useDismissKey } from '@/hooks/use-dismiss-key';
+
+import { ask } from '../ui/ask';
+import { closeSheet, useSheet } from './sheet-state';
+
+const FULL_HEIGHT = ['100%'];
+const SLIDE = { duration: 160 };
+
+function Backdrop(props: BottomSheetBackdropProps): ReactNode {
+	return (
+		<View aria-hidden pointerEvents="none" className="absolute inset-0">
+			<BottomSheetBackdrop
+				{...props}
+				appearsOnIndex={0}
+				disappearsOnIndex={-1}
+				opacity={0.4}
+				pressBehavior="none"
+				accessible={false}
+			/>
+		</View>
+	);
+}
+
+function Grip(): ReactNode {
+	return <View className="mb-1 mt-2 h-1 w-9 self-center rounded-full bg-rule" />;
+}
+
+function Paper(): ReactNode {
+	return <View className="absolute inset-0 rounded-t-3xl bg-page" />;
+}
+
+interface Props {
+	title: string;
+	/** Whether closing would lose something typed. */
+	edited: boolean;
+	children: ReactNode;
+}
+
+/** The sliding surface under every form. It is full height, so the keyboard never moves it. */
+export function Sheet({ title, edited, children }: Props): ReactNode {
+	const { top } = useSafeAreaInsets();
+	const surface = useRef<ComponentRef<typeof BottomSheet>>(null);
+
+	useEffect(() => useSheet.subscribe(({ closing }) => closing && surface.current?.close()), []);
+
+	const dismiss = async (): Promise<void> => {
+		const question = {
+			title: 'Discard what you typed?',
+			text: 'It has not been saved.',
+			decline: 'Keep editing',
+		};
+		if (!edited || (await ask({ ...question, answers: ['Discard'] }))) closeSheet();
+	};
+	useDismissKey(() => void dismiss());
+
+	return (
+		<GestureHandlerRootView style={{ flex: 1 }}>
+			<BottomSheet
+				ref={surface}
+				snapPoints={FULL_HEIGHT}
+				topInset={top + 12}
+				animationConfigs={SLIDE}
+				enableDynamicSizing={false}
+				enableOverDrag={false}
+				enableContentPanningGesture={false}
+				enablePanDownToClose={!edited}
+				onClose={closeSheet}
+				backdropComponent={Backdrop}
+				backgroundComponent={Paper}
+				handleComponent={Grip}
+
+				// Otherwise the sheet is one element to VoiceOver, which then sees none of the form.
+				accessible={false}
+				accessibilityRole="none"
+				accessibilityLabel={null}
+			>
+				<View
+					role="dialog"
+					aria-modal
+					aria-label={title}
+					className="flex-1"
+					onAccessibilityEscape={() => void dismiss()}
+				>
+					{children}
+				</View>
+			</BottomSheet>
+		</GestureHandlerRootView>
+	);
+}

@@ -1,0 +1,92 @@
+import { type Href, router } from 'expo-router';
+import { type ReactNode, useEffect, useState } from 'react';
+import { Animated, Modal, Platform, Pressable, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { COLUMN_WIDTH } from '@/theme/tokens';
+
+import { IconButton, Tap } from '../ui/button';
+import { Icon, type IconName } from '../ui/icon';
+import { Heading, Words } from '../ui/words';
+
+const WIDTH = 288;
+
+const PLACES: { title: string; icon: IconName; href: Href }[] = [
+	{ title: 'History', icon: 'list', href: '/history' },
+	{ title: 'Settings', icon: 'settings', href: '/settings' },
+];
+
+/** Slides in from the menu button's side, with its items low, where the thumb already is. */
+export default function Drawer({ onClose }: { onClose: () => void }): ReactNode {
+	const { top, bottom } = useSafeAreaInsets();
+	const [shift] = useState(() => new Animated.Value(WIDTH));
+	useEffect(() => {
+		Animated.timing(shift, {
+			toValue: 0,
+			duration: 140,
+			useNativeDriver: Platform.OS !== 'web',
+		}).start();
+	}, [shift]);
+
+	const visit = (href: Href): void => {
+		onClose();
+		router.navigate(href);
+	};
+	return (
+		<Modal
+			transparent
+			statusBarTranslucent
+			navigationBarTranslucent
+			aria-label="Menu"
+			onRequestClose={onClose}
+		>
+			<View className="flex-1 items-center bg-scrim">
+				<Pressable
+					accessible={false}
+					tabIndex={-1}
+					className="absolute inset-0"
+					onPress={onClose}
+				/>
+				<View
+					pointerEvents="box-none"
+					className="w-full flex-1 items-end overflow-hidden"
+					style={{ maxWidth: COLUMN_WIDTH }}
+				>
+					<Animated.View
+						style={{ flex: 1, width: WIDTH, transform: [{ translateX: shift }] }}
+					>
+						<View
+							className="flex-1 bg-page"
+							style={{ paddingTop: top, paddingBottom: Math.max(bottom, 12) }}
+						>
+							<ScrollView contentContainerClassName="grow">
+								<Heading variant="title" className="grow p-5">
+									Savings Tracker
+								</Heading>
+								{PLACES.map(({ title, icon, href }) => (
+									<Tap
+										key={title}
+										aria-label={title}
+										className="flex-row items-center gap-4 border-t border-sand px-5 py-3.5"
+										onPress={() => visit(href)}
+									>
+										<Icon name={icon} />
+										<Words variant="medium" className="flex-1">
+											{title}
+										</Words>
+									</Tap>
+								))}
+							</ScrollView>
+							<IconButton
+								name="Close menu"
+								icon="x"
+								className="mr-5 mt-2 h-12 w-12 self-end rounded-xl bg-sand"
+								onPress={onClose}
+							/>
+						</View>
+					</Animated.View>
+				</View>
+			</View>
+		</Modal>
+	);
+}

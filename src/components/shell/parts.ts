@@ -1,0 +1,10 @@
+import { deferred } from './deferred';
+
+// Everything that Home's first paint does not need, in the order in which it is preloaded.
+
+export const EntrySheet = deferred(() => import('../entries/entry-sheet'));
+export const Toasts = deferred(() => import('./toasts'));
+export const Drawer = deferred(() => import('./drawer'));
+export const QuestionDialog = deferred(() => import('../ui/question'));
+export const HistoryScreen = deferred(() => import('../history/history-screen'));
+export const SettingsScreen = deferred(() => import('../settings/settings-screen'));

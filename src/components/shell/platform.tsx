@@ -1,0 +1,50 @@
+import { Stack } from 'expo-router';
+import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactNode, useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import { loadFonts } from '@/theme/fonts';
+import { palette } from '@/theme/tokens';
+
+void preventAutoHideAsync();
+
+/** Keeps the splash up until the fonts and the data are there, so that the first frame is final. */
+export function Launch({ ready, children }: { ready: boolean; children: ReactNode }): ReactNode {
+	const [hasFonts, setHasFonts] = useState(false);
+	useEffect(() => void loadFonts().then(() => setHasFonts(true)), []);
+	const shown = ready && hasFonts;
+	useEffect(() => {
+		if (shown) hide();
+	}, [shown]);
+	return (
+		<KeyboardProvider>
+			<StatusBar style="dark" />
+			{shown && children}
+		</KeyboardProvider>
+	);
+}
+
+export function Routes(): ReactNode {
+	return (
+		<Stack
+			screenOptions={{ headerShown: false, contentStyle: { backgroundColor: palette.page } }}
+		/>
+	);
+}
+
+/** What lies under a sheet. While covered, screen readers pass over it. */
+export function Underlay({
+	covered,
+	children,
+}: {
+	covered: boolean;
+	children: ReactNode;
+}): ReactNode {
+	return (
+		<View collapsable={false} aria-hidden={covered} className="flex-1">
+			{children}
+		</View>
+	);
+}

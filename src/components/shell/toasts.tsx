@@ -1,0 +1,85 @@
+import { type ReactNode, useEffect } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+
+import { announce } from '@/services/feedback';
+import { attempt, type Notice, notify, useNotice } from '@/store/notices';
+
+import { useActionBarHeight } from '../ui/action-bar';
+import { Tap } from '../ui/button';
+import { Words } from '../ui/words';
+
+const SHOWN_MS = 8000;
+
+function undoNotice(notice: Notice): void {
+	if (useNotice.getState().notice !== notice || !notice.undo) return;
+	notify(null);
+	attempt(notice.undo());
+}
+
+/** Drawn from the store, so that a toast on its way out has no Undo left to tap. */
+function Note(): ReactNode {
+	const notice = useNotice((state) => state.notice);
+	if (!notice) return null;
+	return (
+		<View className="w-full px-4" pointerEvents="box-none">
+			<View
+				testID="toast"
+				className="min-h-14 flex-row flex-wrap items-center justify-end rounded-2xl bg-body py-2 pl-4 pr-2"
+			>
+				<View className="min-w-40 flex-1 pr-2">
+					<Words variant="strong" tone="page">
+						{notice.title}
+					</Words>
+					{notice.detail !== undefined && (
+						<Words variant="small" tone="page">
+							{notice.detail}
+						</Words>
+					)}
+				</View>
+				{notice.undo && (
+					<Tap
+						className="justify-center rounded-xl bg-sand px-4"
+						onPress={() => undoNotice(notice)}
+					>
+						<Words variant="strong">Undo</Words>
+					</Tap>
+				)}
+			</View>
+		</View>
+	);
+}
+
+const CONFIG: ToastConfig = { note: () => <Note /> };
+const SLIDE = { type: 'timing', duration: 140 } as const;
+
+export default function Toasts(): ReactNode {
+	const notice = useNotice((state) => state.notice);
+	const lift = Math.max(useActionBarHeight(), useSafeAreaInsets().bottom);
+
+	useEffect(() => {
+		if (!notice) return Toast.hide();
+		Toast.show({
+			type: 'note',
+			onHide: () => useNotice.getState().notice === notice && notify(null),
+		});
+		announce([notice.title, notice.detail].filter(Boolean).join('. '));
+	}, [notice]);
+
+	return (
+		<View
+			pointerEvents="box-none"
+			className="absolute inset-x-0 top-0"
+			style={{ bottom: lift }}
+		>
+			<Toast
+				config={CONFIG}
+				position="bottom"
+				bottomOffset={8}
+				visibilityTime={SHOWN_MS}
+				animationConfig={SLIDE}
+			/>
+		</View>
+	);
+}

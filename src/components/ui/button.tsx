@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, Pressable, type PressableProps } from 'react-native';
+
+import { palette } from '@/theme/tokens';
+
+import { Icon, type IconName } from './icon';
+import { Words } from './words';
+
+/** Anything that can be tapped: large enough for a thumb, and dimmed while pressed. */
+export function Tap({ className = '', ...props }: PressableProps): ReactNode {
+	return (
+		<Pressable
+			role="button"
+			className={`min-h-11 min-w-11 active:opacity-60 ${className}`}
+			{...props}
+		/>
+	);
+}
+
+const LOOKS = {
+	primary: { box: 'min-h-14 rounded-2xl bg-action px-5', tone: 'page', variant: 'heading' },
+	secondary: { box: 'min-h-12 rounded-xl bg-sand px-3', tone: 'body', variant: 'medium' },
+	link: { box: 'px-3', tone: 'action', variant: 'strong' },
+	quiet: { box: 'px-3', tone: 'quiet', variant: 'body' },
+} as const;
+
+interface Props extends Omit<PressableProps, 'children'> {
+	title: string;
+	look?: keyof typeof LOOKS;
+	icon?: IconName;
+	busy?: boolean;
+}
+
+export function Button({
+	title,
+	look = 'secondary',
+	icon,
+	busy,
+	className = '',
+	...props
+}: Props): ReactNode {
+	const { box, tone, variant } = LOOKS[look];
+	return (
+		<Tap
+			aria-label={title}
+			aria-busy={busy}
+			className={`flex-row items-center justify-center gap-2 py-2 ${box} ${className}`}
+			{...props}
+		>
+			{busy ? (
+				<ActivityIndicator aria-label="Working" color={palette[tone]} />
+			) : (
+				icon && <Icon name={icon} tone={tone} />
+			)}
+			<Words variant={variant} tone={tone} className="shrink text-center">
+				{title}
+			</Words>
+		</Tap>
+	);
+}
+
+interface IconButtonProps extends PressableProps {
+	name: string;
+	icon: IconName;
+}
+
+export function IconButton({ name, icon, className = '', ...props }: IconButtonProps): ReactNode {
+	return (
+		<Tap aria-label={name} className={`items-center justify-center ${className}`} {...props}>
+			<Icon name={icon} tone="body" size={22} />
+		</Tap>
+	);
+}

@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { Text, useWindowDimensions } from 'react-native';
+
+import type { Mills } from '@/domain/money/amounts';
+import { writeFigure, writeMoney } from '@/domain/money/format';
+import { useColumnWidth } from '@/hooks/use-column-width';
+import { useBook } from '@/store/book';
+
+import { Words } from './words';
+
+/** The widest of Lexend's digits, in ems. */
+const DIGIT_WIDTH = 0.62;
+
+interface Props {
+	amount: Mills;
+	size: number;
+	tone?: 'kept' | 'body' | 'page';
+	/** The room it has, where that is less than the column's. */
+	width?: number;
+	/** Off for pictures, which must look the same whatever the phone's text size. */
+	scales?: boolean;
+	testID?: string;
+}
+
+/** A large amount with a smaller symbol. It shrinks to fit its line, and never clips. */
+export function Figure({
+	amount,
+	size,
+	tone = 'kept',
+	width,
+	scales = true,
+	testID,
+}: Props): ReactNode {
+	const notation = useBook((book) => book.notation);
+	const column = useColumnWidth();
+	const { fontScale } = useWindowDimensions();
+	const fitting = (width ?? column) / (writeMoney(amount, notation).length * DIGIT_WIDTH);
+	const fontSize = Math.min(size * (scales ? fontScale : 1), fitting);
+	const symbol = { fontSize: fontSize * (fontSize > 28 ? 0.6 : 1) };
+	return (
+		<Words
+			variant="title"
+			tone={tone}
+			allowFontScaling={false}
+			style={{ fontSize, lineHeight: fontSize * 1.25 }}
+		>
+			<Text style={symbol}>{notation.prefix}</Text>
+			<Text testID={testID}>{writeFigure(amount, notation)}</Text>
+			<Text style={symbol}>{notation.suffix}</Text>
+		</Words>
+	);
+}
+
+/** An amount in a row: green where something was kept. */
+export function Kept({ amount, className }: { amount: Mills; className?: string }): ReactNode {
+	const notation = useBook((book) => book.notation);
+	return (
+		<Words
+			variant="strong"
+			tone={amount.isZero() ? 'quiet' : 'kept'}
+			className={`max-w-full ${className ?? ''}`}
+		>
+			{writeMoney(amount, notation)}
+		</Words>
+	);
+}

@@ -1,0 +1,44 @@
+import Feather from '@expo/vector-icons/Feather';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { palette, type Tone } from '@/theme/tokens';
+
+export type IconName = keyof typeof Feather.glyphMap;
+
+/** Decoration: the words beside it carry the meaning. */
+export function Icon({
+	name,
+	tone = 'quiet',
+	size = 20,
+}: {
+	name: IconName;
+	tone?: Tone;
+	size?: number;
+}): ReactNode {
+	return (
+		<View aria-hidden style={{ width: size, height: size }}>
+			<Feather name={name} size={size} color={palette[tone]} />
+		</View>
+	);
+}
+
+const DISCS = { kept: 'bg-kept-tint', waiting: 'bg-waiting-tint', quiet: 'bg-sand' } as const;
+
+interface DiscProps {
+	name: IconName;
+	tone: keyof typeof DISCS;
+	size?: number;
+}
+
+/** An icon on a round tint. */
+export function IconDisc({ name, tone, size = 40 }: DiscProps): ReactNode {
+	return (
+		<View
+			className={`items-center justify-center rounded-full ${DISCS[tone]}`}
+			style={{ width: size, height: size }}
+		>
+			<Icon name={name} tone={tone} size={Math.round(size * 0.45)} />
+		</View>
+	);
+}

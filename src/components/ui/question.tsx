@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { Modal, ScrollView, View } from 'react-native';
+
+import { type Question, useQuestion } from './ask';
+import { Button } from './button';
+import { Heading, Words } from './words';
+
+/** Shows what `ask` asks. The way out comes first, so that focus starts on the safe answer. */
+export default function QuestionDialog({ question }: { question: Question }): ReactNode {
+	const { title, text, answers, decline = 'Cancel', resolve } = question;
+	const answer = (choice: string | null): void => {
+		useQuestion.setState({ question: null });
+		resolve(choice);
+	};
+	return (
+		<Modal
+			transparent
+			statusBarTranslucent
+			aria-label={title}
+			onRequestClose={() => answer(null)}
+		>
+			<View
+				testID="question"
+				className="flex-1 items-center justify-center bg-scrim px-5 py-14"
+			>
+				<View className="max-h-full w-full max-w-[400px] rounded-3xl bg-page">
+					<ScrollView contentContainerClassName="gap-3 p-5">
+						<Heading variant="heading">{title}</Heading>
+						<Words tone="quiet">{text}</Words>
+						<Button title={decline} className="mt-2" onPress={() => answer(null)} />
+						{answers.map((choice) => (
+							<Button
+								key={choice}
+								title={choice}
+								look="link"
+								onPress={() => answer(choice)}
+							/>
+						))}
+					</ScrollView>
+				</View>
+			</View>
+		</Modal>
+	);
+}

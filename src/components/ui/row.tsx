@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Tap } from './button';
+import { Hint, Words } from './words';
+
+/** Text on the left and a figure on the right, which drops below when both do not fit. */
+export function Spread({
+	children,
+	className = '',
+}: {
+	children: ReactNode;
+	className?: string;
+}): ReactNode {
+	return (
+		<View className={`flex-row flex-wrap items-baseline justify-between gap-x-3 ${className}`}>
+			{children}
+		</View>
+	);
+}
+
+interface Props {
+	lead?: ReactNode;
+	title: string;
+	value?: ReactNode;
+	detail?: string;
+	aside?: string;
+	/** Goes under the text, such as a progress bar. */
+	children?: ReactNode;
+	/** A control of its own at the end, for a row that is not tappable itself. */
+	trail?: ReactNode;
+	onPress?: () => void;
+	testID?: string;
+}
+
+/** A line of any list. */
+export function Row({
+	lead,
+	title,
+	value,
+	detail,
+	aside,
+	children,
+	trail,
+	onPress,
+	testID,
+}: Props): ReactNode {
+	const Frame = onPress ? Tap : View;
+	return (
+		<Frame
+			testID={testID}
+			onPress={onPress}
+			className="flex-row items-center gap-3 border-b border-sand px-5 py-3"
+		>
+			{lead}
+			<View className="flex-1">
+				<Spread>
+					<Words variant="medium" className="min-w-24 flex-1">
+						{title}
+					</Words>
+					{value}
+				</Spread>
+				{detail !== undefined && (
+					<Spread>
+						<Hint className="shrink">{detail}</Hint>
+						{aside !== undefined && <Hint>{aside}</Hint>}
+					</Spread>
+				)}
+				{children}
+			</View>
+			{trail}
+		</Frame>
+	);
+}

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { IconDisc, type IconName } from './icon';
+import { Heading, Words } from './words';
+
+/** A centred small-caps label between two hairlines. */
+export function Divider({ title }: { title: string }): ReactNode {
+	return (
+		<View className="flex-row items-center gap-3 px-5 pb-2 pt-5">
+			<View className="h-px flex-1 bg-rule" />
+			<Heading variant="caps" tone="quiet" className="shrink text-center">
+				{title}
+			</Heading>
+			<View className="h-px flex-1 bg-rule" />
+		</View>
+	);
+}
+
+export function Section({ title, children }: { title?: string; children: ReactNode }): ReactNode {
+	return (
+		<View className={title ? '' : 'pt-4'}>
+			{title !== undefined && <Divider title={title} />}
+			<View className="gap-3 px-5 pt-1">{children}</View>
+		</View>
+	);
+}
+
+interface BlankProps {
+	icon: IconName;
+	title: string;
+	/** What to do next. */
+	text: string;
+	children?: ReactNode;
+}
+
+/** Stands where there is nothing to list, or something went wrong. */
+export function Blank({ icon, title, text, children }: BlankProps): ReactNode {
+	return (
+		<View className="grow items-center justify-center gap-2 px-8 py-8">
+			<IconDisc name={icon} tone="quiet" size={64} />
+			<Heading variant="heading" className="mt-2 max-w-full text-center">
+				{title}
+			</Heading>
+			<Words tone="quiet" className="mb-2 max-w-full text-center">
+				{text}
+			</Words>
+			{children}
+		</View>
+	);
+}

@@ -1,0 +1,39 @@
+import { useState } from 'react';
+
+import { type Decimals, type Mills, toMills, widerDecimals } from '@/domain/money/amounts';
+import { writeForField } from '@/domain/money/format';
+import { type AmountRule, checkAmount } from '@/domain/money/parse';
+import { useBook } from '@/store/book';
+
+import { type Field, useField } from './use-field';
+
+export interface AmountField extends Field<number> {
+	/** How the text was read, where it could be. */
+	reading: Mills | undefined;
+}
+
+interface Options extends AmountRule {
+	initial?: { minor: number; decimals: Decimals };
+}
+
+export function useAmountField({ initial, ...rule }: Options): AmountField {
+	const notation = useBook((book) => book.notation);
+	const text = initial ? writeForField(initial.minor, initial.decimals, notation) : '';
+	const field = useField(text, (typed) => checkAmount(typed, notation, rule));
+	const { checked } = field;
+	return { ...field, reading: checked.ok ? toMills(checked.value, rule.decimals) : undefined };
+}
+
+/** The decimals that a form works at: the currency's, or more where its record has more. */
+export function useDecimals(record?: {
+	decimals: Decimals;
+}): [Decimals, (adopted: Decimals) => void] {
+	const [own, setOwn] = useState<Decimals>(record?.decimals ?? 0);
+	return [
+		widerDecimals(
+			own,
+			useBook((book) => book.notation.decimals)
+		),
+		setOwn,
+	];
+}

@@ -1,0 +1,20 @@
+import { useEffect, useSyncExternalStore } from 'react';
+
+import type { Entry } from '@/domain/records';
+import { useBook } from '@/store/book';
+import { loadedEntries, loadHistory, useHistoryLoad } from '@/store/history';
+
+function subscribe(listener: () => void): () => void {
+	const stops = [useBook.subscribe(listener), useHistoryLoad.subscribe(listener)];
+	return () => stops.forEach((stop) => stop());
+}
+
+/** Every live entry, newest first; undefined until the history has been read. */
+export function useEntries(): readonly Entry[] | undefined {
+	const entries = useSyncExternalStore(subscribe, loadedEntries);
+	const missing = entries === undefined;
+	useEffect(() => {
+		if (missing) void loadHistory();
+	}, [missing]);
+	return entries;
+}

@@ -1,0 +1,49 @@
+jest.mock('@react-native-async-storage/async-storage', () =>
+	require('@react-native-async-storage/async-storage/jest/async-storage-mock')
+);
+jest.mock('react-native-keyboard-controller', () =>
+	require('react-native-keyboard-controller/jest')
+);
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+// expo-router/testing-library forces reanimated's mock, on which the real sheet crashes.
+jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
+
+jest.mock('expo-localization', () => require('./phone').localization);
+jest.mock('expo-haptics', () => ({
+	...jest.requireActual('expo-haptics'),
+	notificationAsync: jest.fn(async () => {}),
+}));
+jest.mock('expo-crypto', () => require('./expo-crypto'));
+
+// Android's date dialogs are native modules that the preset does not know.
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () => ({}));
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () => ({}));
+jest.mock(
+	'@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker',
+	() => ({})
+);
+jest.mock(
+	'@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker',
+	() => ({})
+);
+// The real input has this method; the preset's stand-in lacks it.
+require('react-native').TextInput.prototype.setSelection = jest.fn();
+
+// Hermes has none of these, and Node would hide the crash.
+for (const name of [
+	'Segmenter',
+	'DisplayNames',
+	'RelativeTimeFormat',
+	'PluralRules',
+	'Locale',
+	'supportedValuesOf',
+]) {
+	delete Intl[name];
+}
+delete Intl.NumberFormat.prototype.formatToParts;
+
+const warn = console.warn;
+console.warn = (message, ...rest) => {
+	if (!String(message).includes('Dependencies should only be used on the web'))
+		warn(message, ...rest);
+};
