@@ -6,6 +6,7 @@ import { HomeActions } from '@/components/home/home-actions';
 import { LatestEntries } from '@/components/home/latest-entries';
 import { SkipAgain } from '@/components/home/skip-again';
 import { TotalsStrip } from '@/components/home/totals-strip';
+import { WaitingChips } from '@/components/home/waiting-chips';
 import { Scroller } from '@/components/ui/screen';
 
 export default function Home(): ReactNode {
@@ -15,6 +16,7 @@ export default function Home(): ReactNode {
 			<View className="bg-wash" style={{ height: top }} />
 			<Scroller>
 				<TotalsStrip />
+				<WaitingChips />
 				<SkipAgain />
 				<LatestEntries />
 			</Scroller>

@@ -13,6 +13,7 @@ jest.mock('expo-haptics', () => ({
 	...jest.requireActual('expo-haptics'),
 	notificationAsync: jest.fn(async () => {}),
 }));
+jest.mock('expo-notifications', () => require('./notification-centre').module);
 jest.mock('expo-crypto', () => require('./expo-crypto'));
 
 // Android's date dialogs are native modules that the preset does not know.

@@ -8,6 +8,7 @@ import { useSheet } from '../src/components/sheet/sheet-state';
 import { useQuestion } from '../src/components/ui/ask';
 import { useBook } from '../src/store/book';
 import { useNotice } from '../src/store/notices';
+import { centre } from './notification-centre';
 import { setPhone } from './phone';
 
 export const NOW = Date.parse('2027-01-06T14:00:00-05:00');
@@ -24,9 +25,11 @@ export async function launch({
 	fresh = false,
 	at = NOW,
 	path = '/',
+	notifications,
 	...settings
 } = {}) {
 	setPhone(settings);
+	centre.reset(notifications);
 	AppState.addEventListener = (_event, listener) => {
 		appStateListeners.add(listener);
 		return { remove: () => appStateListeners.delete(listener) };

@@ -47,7 +47,7 @@ export interface TimeStyle {
 	hour12?: boolean;
 }
 
-export function timeWords(at: number, timeZone: string, { locale, hour12 }: TimeStyle): string {
+function timeWords(at: number, timeZone: string, { locale, hour12 }: TimeStyle): string {
 	const hourCycle = hour12 === undefined ? undefined : hour12 ? 'h12' : 'h23';
 	return write(at, locale, { timeZone, hourCycle, hour: '2-digit', minute: '2-digit' });
 }
@@ -55,5 +55,16 @@ export function timeWords(at: number, timeZone: string, { locale, hour12 }: Time
 /** "Tomorrow 09:00". */
 export function dueWords(at: number, { now, timeZone }: Moment, style: TimeStyle): string {
 	const day = dayWords(dayAt(at, timeZone), dayAt(now, timeZone), style.locale);
+	return `${day} ${timeWords(at, timeZone, style)}`;
+}
+
+/** "Thu, Jan 7 09:00": still true when it is read on a later day. */
+export function momentWords(at: number, timeZone: string, style: TimeStyle): string {
+	const day = write(at, style.locale, {
+		timeZone,
+		weekday: 'short',
+		month: 'short',
+		day: 'numeric',
+	});
 	return `${day} ${timeWords(at, timeZone, style)}`;
 }

@@ -1,2 +1,7 @@
+import { notifier } from './notifier';
+
 /** Removes all that the app keeps outside the ledger. Safe to repeat. */
-export async function eraseBelongings(): Promise<void> {}
+export async function eraseBelongings(): Promise<void> {
+	for (const { id } of await notifier.pending()) await notifier.cancel(id);
+	for (const { id } of await notifier.shown()) await notifier.setOngoing(id, null);
+}

@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { SectionList } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Day } from '@/domain/calendar';
 import { weekWords } from '@/domain/date-words';
@@ -13,6 +12,7 @@ import { useClock } from '@/store/clock';
 import { EntryRow } from '../entries/entry-row';
 import { Kept } from '../ui/figure';
 import { Spread } from '../ui/row';
+import { useScrollPadding } from '../ui/screen';
 import { Heading } from '../ui/words';
 
 function WeekBand({ first, total }: { first: Day; total: Mills }): ReactNode {
@@ -37,7 +37,7 @@ interface Props {
 
 export function WeekList({ entries, subtotal, empty, footer }: Props): ReactNode {
 	const weekStart = useBook((book) => book.weekStart);
-	const { bottom } = useSafeAreaInsets();
+	const padding = useScrollPadding();
 	const sections = groupByWeek(entries, weekStart).map((week) => ({
 		key: week.first,
 		week,
@@ -56,7 +56,7 @@ export function WeekList({ entries, subtotal, empty, footer }: Props): ReactNode
 			stickySectionHeadersEnabled
 			initialNumToRender={12}
 			windowSize={7}
-			contentContainerStyle={{ flexGrow: 1, paddingBottom: bottom + 24 }}
+			contentContainerStyle={padding}
 		/>
 	);
 }

@@ -1,31 +1,55 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
+import { useWaiting } from '@/hooks/use-waiting';
+import { useClock } from '@/store/clock';
+
 import { openSheet } from '../sheet/sheet-state';
-import { Drawer, EntrySheet } from '../shell/parts';
+import { Drawer, EntrySheet, WaitingSheet } from '../shell/parts';
 import { ActionBar } from '../ui/action-bar';
+import { Badge } from '../ui/badge';
 import { Button, IconButton } from '../ui/button';
 
+function MenuButton(): ReactNode {
+	const [open, setOpen] = useState(false);
+	const waiting = useWaiting();
+	const due = useClock(({ now }) => waiting.filter(({ dueAt }) => dueAt <= now).length);
+	return (
+		<View>
+			<IconButton
+				name="Menu"
+				icon="menu"
+				className="min-h-12 w-12 grow rounded-xl bg-sand"
+				onPress={() => setOpen(true)}
+			/>
+			<Badge testID="due-badge" count={due} className="absolute -right-1.5 -top-1.5" />
+			{open && <Drawer due={due} onClose={() => setOpen(false)} />}
+		</View>
+	);
+}
+
 export function HomeActions(): ReactNode {
-	const [menuOpen, setMenuOpen] = useState(false);
 	return (
 		<ActionBar>
+			<Button
+				title="Log"
+				look="primary"
+				icon="plus"
+				onPress={() => openSheet(<EntrySheet />)}
+			/>
 			<View className="flex-row gap-2">
 				<Button
-					title="Log"
-					look="primary"
-					icon="plus"
-					className="flex-1"
-					onPress={() => openSheet(<EntrySheet />)}
+					title="Plan"
+					className="grow"
+					onPress={() => openSheet(<WaitingSheet kind="plan" />)}
 				/>
-				<IconButton
-					name="Menu"
-					icon="menu"
-					className="w-12 rounded-xl bg-sand"
-					onPress={() => setMenuOpen(true)}
+				<Button
+					title="Not sure yet"
+					className="shrink grow"
+					onPress={() => openSheet(<WaitingSheet kind="parked" />)}
 				/>
+				<MenuButton />
 			</View>
-			{menuOpen && <Drawer onClose={() => setMenuOpen(false)} />}
 		</ActionBar>
 	);
 }

@@ -1,5 +1,4 @@
 import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { View } from 'react-native';
 
 import { diffOf } from '@/domain/entries';
 import { keepPlaces, usualSkips } from '@/domain/habits';
@@ -12,8 +11,7 @@ import { useClock } from '@/store/clock';
 import { skipAgain } from '@/store/entries';
 import { attempt } from '@/store/notices';
 
-import { Chip } from '../ui/chip';
-import { Divider } from '../ui/section';
+import { Chip, ChipGrid } from '../ui/chip';
 
 /** A second tap on a chip within this time of its save is a slip of the thumb. */
 const DOUBLE_TAP_MS = 600;
@@ -62,13 +60,10 @@ export function SkipAgain(): ReactNode {
 	const skips = useSteadySkips();
 	if (skips.length === 0) return null;
 	return (
-		<>
-			<Divider title="Skip again" />
-			<View className="flex-row flex-wrap gap-2 px-5 pt-1">
-				{skips.map((skip) => (
-					<SkipChip key={foldLabel(skip.label)} skip={skip} />
-				))}
-			</View>
-		</>
+		<ChipGrid title="Skip again">
+			{skips.map((skip) => (
+				<SkipChip key={foldLabel(skip.label)} skip={skip} />
+			))}
+		</ChipGrid>
 	);
 }

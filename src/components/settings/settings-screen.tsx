@@ -3,11 +3,13 @@ import type { ReactNode } from 'react';
 import { Screen } from '../ui/screen';
 import { DataSettings } from './data-settings';
 import { MoneySettings } from './money-settings';
+import { ReminderSettings } from './reminder-settings';
 
 export default function SettingsScreen(): ReactNode {
 	return (
 		<Screen title="Settings">
 			<MoneySettings />
+			<ReminderSettings />
 			<DataSettings />
 		</Screen>
 	);

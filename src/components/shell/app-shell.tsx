@@ -9,6 +9,7 @@ import { Button } from '../ui/button';
 import { Blank } from '../ui/section';
 import { WelcomeGuide } from '../welcome/welcome-guide';
 import { Overlays } from './overlays';
+import { Background } from './parts';
 import { Launch, Routes, Underlay } from './platform';
 import { useStartUp } from './use-start-up';
 
@@ -42,6 +43,7 @@ export function AppShell(): ReactNode {
 						<Content />
 					</Covered>
 					<Overlays settled={settled} />
+					{settled && <Background />}
 				</View>
 			</View>
 		</Launch>

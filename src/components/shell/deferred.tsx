@@ -4,7 +4,9 @@ import { create } from 'zustand';
 
 import { breathe } from '@/services/foreground';
 
+import { closeSheet, useSheet } from '../sheet/sheet-state';
 import { Button } from '../ui/button';
+import { goBack } from '../ui/screen';
 import { Blank } from '../ui/section';
 
 const loaders: (() => Promise<void>)[] = [];
@@ -14,7 +16,9 @@ const loaders: (() => Promise<void>)[] = [];
  * holds a suspended component back for 300 ms, longer than the code takes to arrive.
  */
 export function deferred<P extends object>(
-	fetchCode: () => Promise<{ default: ComponentType<P> }>
+	fetchCode: () => Promise<{ default: ComponentType<P> }>,
+	/** The user did not ask for an unseen part, so its failure does not take the screen. */
+	{ unseen = false } = {}
 ): ComponentType<P> {
 	const useCode = create<{ loaded?: ComponentType<P>; failed?: boolean }>(() => ({}));
 	const load = (): Promise<void> =>
@@ -30,7 +34,7 @@ export function deferred<P extends object>(
 			if (!loaded) void load();
 		}, [loaded]);
 		if (loaded) return createElement(loaded, props);
-		if (!failed) return null;
+		if (!failed || unseen) return null;
 		return (
 			<View className="flex-1 bg-page">
 				<Blank
@@ -39,6 +43,11 @@ export function deferred<P extends object>(
 					text="Check the connection. Your entries are safe on this device."
 				>
 					<Button title="Try again" onPress={() => void load()} />
+					<Button
+						title="Close"
+						look="quiet"
+						onPress={() => (useSheet.getState().sheet ? closeSheet() : goBack())}
+					/>
 				</Blank>
 			</View>
 		);

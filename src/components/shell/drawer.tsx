@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLUMN_WIDTH } from '@/theme/tokens';
 
+import { Badge } from '../ui/badge';
 import { IconButton, Tap } from '../ui/button';
 import { Icon, type IconName } from '../ui/icon';
 import { Heading, Words } from '../ui/words';
@@ -12,12 +13,13 @@ import { Heading, Words } from '../ui/words';
 const WIDTH = 288;
 
 const PLACES: { title: string; icon: IconName; href: Href }[] = [
+	{ title: 'Waiting', icon: 'clock', href: '/waiting' },
 	{ title: 'History', icon: 'list', href: '/history' },
 	{ title: 'Settings', icon: 'settings', href: '/settings' },
 ];
 
 /** Slides in from the menu button's side, with its items low, where the thumb already is. */
-export default function Drawer({ onClose }: { onClose: () => void }): ReactNode {
+export default function Drawer({ due, onClose }: { due: number; onClose: () => void }): ReactNode {
 	const { top, bottom } = useSafeAreaInsets();
 	const [shift] = useState(() => new Animated.Value(WIDTH));
 	useEffect(() => {
@@ -74,6 +76,7 @@ export default function Drawer({ onClose }: { onClose: () => void }): ReactNode 
 										<Words variant="medium" className="flex-1">
 											{title}
 										</Words>
+										{href === '/waiting' && <Badge count={due} />}
 									</Tap>
 								))}
 							</ScrollView>

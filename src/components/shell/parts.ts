@@ -3,8 +3,12 @@ import { deferred } from './deferred';
 // Everything that Home's first paint does not need, in the order in which it is preloaded.
 
 export const EntrySheet = deferred(() => import('../entries/entry-sheet'));
-export const Toasts = deferred(() => import('./toasts'));
+export const Toasts = deferred(() => import('./toasts'), { unseen: true });
+export const Background = deferred(() => import('./background'), { unseen: true });
 export const Drawer = deferred(() => import('./drawer'));
 export const QuestionDialog = deferred(() => import('../ui/question'));
 export const HistoryScreen = deferred(() => import('../history/history-screen'));
 export const SettingsScreen = deferred(() => import('../settings/settings-screen'));
+export const WaitingSheet = deferred(() => import('../waiting/waiting-sheet'));
+export const AnswerSheet = deferred(() => import('../waiting/answer-sheet'));
+export const WaitingScreen = deferred(() => import('../waiting/waiting-screen'));

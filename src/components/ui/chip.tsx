@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import type { PressableProps } from 'react-native';
+import { type PressableProps, View } from 'react-native';
 
 import { Tap } from './button';
+import { Section } from './section';
 import { Words } from './words';
 
 const TINTS = { kept: 'bg-kept-tint', waiting: 'bg-waiting-tint', quiet: 'bg-sand' } as const;
@@ -26,5 +27,13 @@ export function Chip({ label, detail, tone, className = '', ...props }: Props): 
 				{detail}
 			</Words>
 		</Tap>
+	);
+}
+
+export function ChipGrid({ title, children }: { title: string; children: ReactNode }): ReactNode {
+	return (
+		<Section title={title}>
+			<View className="flex-row flex-wrap gap-2">{children}</View>
+		</Section>
 	);
 }

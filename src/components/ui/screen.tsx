@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ActionBar } from './action-bar';
@@ -12,14 +12,19 @@ export function goBack(): void {
 	else router.replace('/');
 }
 
-/** Content that scrolls, by keyboard too, and ends clear of the home bar and of toasts. */
+/** The style of scrolling content: it fills the screen, and ends clear of the home bar. */
+export function useScrollPadding(): ViewStyle {
+	return { flexGrow: 1, paddingBottom: useSafeAreaInsets().bottom + 24 };
+}
+
+/** Content that scrolls, by keyboard too. */
 export function Scroller({ children }: { children: ReactNode }): ReactNode {
-	const { bottom } = useSafeAreaInsets();
+	const padding = useScrollPadding();
 	return (
 		<ScrollView
 			tabIndex={0}
 			keyboardShouldPersistTaps="handled"
-			contentContainerStyle={{ flexGrow: 1, paddingBottom: bottom + 24 }}
+			contentContainerStyle={padding}
 		>
 			{children}
 		</ScrollView>

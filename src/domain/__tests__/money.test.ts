@@ -111,12 +111,12 @@ describe('reading amounts', () => {
 		expect(message('0')).toBe('Enter an amount greater than 0.');
 	});
 
-	test('any text gives a whole amount in range, or a refusal', () => {
+	test('any text gives a whole amount in range, or a refusal', async () => {
 		const text = fc.string({
 			unit: fc.constantFrom(..."0123456789.,+-*/() '$x٫٣"),
 			maxLength: 14,
 		});
-		fc.assert(
+		await fc.assert(
 			fc.property(text, (typed) => {
 				const result = read(typed);
 				return (
@@ -135,13 +135,13 @@ const LOCALES =
 	);
 
 describe('writing amounts', () => {
-	test.each(LOCALES)('what is written in %s reads back the same', (locale) => {
+	test.each(LOCALES)('what is written in %s reads back the same', async (locale) => {
 		const amount = fc.tuple(
 			fc.constantFrom(...CURRENCIES),
 			fc.integer({ min: 1, max: 12 }),
 			fc.maxSafeNat()
 		);
-		fc.assert(
+		await fc.assert(
 			fc.property(amount, ([{ code, decimals }, digits, random]) => {
 				const notation = notationFor(locale, code);
 				const minor = random % ((10 ** digits - 1) * 10 ** decimals);

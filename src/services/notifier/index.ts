@@ -1,0 +1,135 @@
+import * as Notifications from 'expo-notifications';
+import { Linking, Platform } from 'react-native';
+
+import type { Note } from '@/domain/reminders';
+
+import type { NotePermission, Notifier } from './types';
+
+const REMINDERS = 'reminders';
+const COUNTDOWNS = 'countdowns';
+
+Notifications.setNotificationHandler({
+	handleNotification: async ({ request }) => {
+		const loud = request.content.data?.countdown !== true;
+		return {
+			shouldShowBanner: loud,
+			shouldShowList: true,
+			shouldPlaySound: loud,
+			shouldSetBadge: false,
+		};
+	},
+});
+
+let channels: Promise<unknown> | undefined;
+
+/** Android 13 shows no permission prompt until a channel exists. */
+async function makeChannels(): Promise<void> {
+	if (Platform.OS !== 'android') return;
+	const { HIGH, LOW } = Notifications.AndroidImportance;
+	await (channels ??= Promise.all([
+		Notifications.setNotificationChannelAsync(REMINDERS, {
+			name: 'Reminders',
+			importance: HIGH,
+		}),
+		Notifications.setNotificationChannelAsync(COUNTDOWNS, {
+			name: 'Countdowns',
+			importance: LOW,
+			showBadge: false,
+		}),
+	]));
+}
+
+async function permission(): Promise<NotePermission> {
+	const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+	// Android reports "denied" before it has ever asked; `canAskAgain` tells the two apart.
+	if (!granted) return canAskAgain ? 'unasked' : 'denied';
+	return (await Notifications.getExactAlarmPermissionsAsync()).granted ? 'granted' : 'late';
+}
+
+function noteOf({ identifier, content }: Notifications.NotificationRequest): Note {
+	return {
+		id: identifier,
+		title: content.title ?? '',
+		body: content.body ?? '',
+		dueAt: Number(content.data?.dueAt),
+	};
+}
+
+export const notifier: Notifier = {
+	permission,
+
+	async ask() {
+		await makeChannels();
+		await Notifications.requestPermissionsAsync({
+			ios: { allowAlert: true, allowSound: true },
+		});
+	},
+
+	async openSettings() {
+		if ((await permission()) === 'late')
+			await Notifications.requestExactAlarmPermissionsAsync();
+		else await Linking.openSettings();
+	},
+
+	async pending() {
+		return (await Notifications.getAllScheduledNotificationsAsync()).map(noteOf);
+	},
+
+	async shown() {
+		const presented = await Notifications.getPresentedNotificationsAsync();
+		return presented
+			// Android also lists the summary that it adds over a group, which is not ours to remove.
+			.filter(({ request }) => request.content.data?.dueAt !== undefined)
+			.map(({ request }) => ({
+				...noteOf(request),
+				countdown: request.content.data?.countdown === true,
+			}));
+	},
+
+	async schedule({ id, title, body, dueAt }) {
+		if (!(await Notifications.getPermissionsAsync()).granted) return 'denied';
+		await makeChannels();
+		await Notifications.scheduleNotificationAsync({
+			identifier: id,
+			content: { title, body, sound: true, data: { dueAt } },
+			trigger: {
+				type: Notifications.SchedulableTriggerInputTypes.DATE,
+				date: dueAt,
+				channelId: REMINDERS,
+			},
+		});
+		return 'scheduled';
+	},
+
+	cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
+
+	async setOngoing(id, note) {
+		if (!note) return Notifications.dismissNotificationAsync(id);
+		await makeChannels();
+		await Notifications.scheduleNotificationAsync({
+			identifier: id,
+			content: {
+				title: note.title,
+				body: note.body,
+				sound: false,
+				interruptionLevel: 'passive',
+				// A sticky one could not be swiped away before Android 14.
+				sticky: false,
+				autoDismiss: false,
+				data: { dueAt: note.dueAt, countdown: true },
+			},
+			trigger: Platform.OS === 'android' ? { channelId: COUNTDOWNS } : null,
+		});
+	},
+
+	onOpen(listener) {
+		const report = (response: Notifications.NotificationResponse | null): void => {
+			if (!response) return;
+			Notifications.clearLastNotificationResponse();
+			listener(response.notification.request.identifier);
+		};
+		report(Notifications.getLastNotificationResponse());
+		const subscription = Notifications.addNotificationResponseReceivedListener(report);
+		return () => subscription.remove();
+	},
+};
