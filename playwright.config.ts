@@ -16,6 +16,7 @@ export default defineConfig({
 		baseURL: `http://localhost:${PORT}`,
 		viewport: { width: 390, height: 844 },
 		locale: 'en-US',
+		actionTimeout: 15_000,
 		timezoneId: 'America/New_York',
 		launchOptions: browserOptions(),
 	},

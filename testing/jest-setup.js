@@ -14,6 +14,13 @@ jest.mock('expo-haptics', () => ({
 	notificationAsync: jest.fn(async () => {}),
 }));
 jest.mock('expo-notifications', () => require('./notification-centre').module);
+jest.mock('expo-file-system', () => require('./file-system'));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
+jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
+jest.mock('expo-image-manipulator', () => ({
+	SaveFormat: { JPEG: 'jpeg' },
+	ImageManipulator: { manipulate: jest.fn() },
+}));
 jest.mock('expo-crypto', () => require('./expo-crypto'));
 
 // Android's date dialogs are native modules that the preset does not know.

@@ -8,6 +8,7 @@ import { useSheet } from '../src/components/sheet/sheet-state';
 import { useQuestion } from '../src/components/ui/ask';
 import { useBook } from '../src/store/book';
 import { useNotice } from '../src/store/notices';
+import { files } from './file-system';
 import { centre } from './notification-centre';
 import { setPhone } from './phone';
 
@@ -29,6 +30,7 @@ export async function launch({
 	...settings
 } = {}) {
 	setPhone(settings);
+	files.clear();
 	centre.reset(notifications);
 	AppState.addEventListener = (_event, listener) => {
 		appStateListeners.add(listener);

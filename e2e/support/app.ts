@@ -63,6 +63,21 @@ export class App {
 		await this.finish(Actual === undefined ? "Didn't buy" : 'Save');
 	}
 
+	/** Taps a button and returns the path of the file that it downloads. */
+	async download(name) {
+		const [file] = await Promise.all([this.page.waitForEvent('download'), this.tap(name)]);
+		return file.path();
+	}
+
+	async choosePhoto(buffer) {
+		const [chooser] = await Promise.all([
+			this.page.waitForEvent('filechooser'),
+			this.tap('Add photo'),
+		]);
+		await chooser.setFiles({ name: 'photo.png', mimeType: 'image/png', buffer });
+		await expect(this.button('Remove photo')).toBeVisible();
+	}
+
 	/** Goes from Home to a screen through the drawer. */
 	async visit(title) {
 		await this.tap('Menu');

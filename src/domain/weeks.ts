@@ -13,9 +13,13 @@ export function entriesBetween(entries: readonly Entry[], first: Day, last?: Day
 	);
 }
 
+export function firstFreeDay(today: Day): Day {
+	return shiftDays(today, 1 - FREE_DAYS);
+}
+
 /** What the free History lists: today, the 29 days before, and any that travel has put ahead. */
 export function freeEntries(entries: readonly Entry[], today: Day): Entry[] {
-	return entriesBetween(entries, shiftDays(today, 1 - FREE_DAYS));
+	return entriesBetween(entries, firstFreeDay(today));
 }
 
 export interface Week {

@@ -1,7 +1,11 @@
 import { notifier } from './notifier';
+import { keepOnlyPhotos } from './photos';
+import { eraseSharedFiles } from './share';
 
 /** Removes all that the app keeps outside the ledger. Safe to repeat. */
 export async function eraseBelongings(): Promise<void> {
 	for (const { id } of await notifier.pending()) await notifier.cancel(id);
 	for (const { id } of await notifier.shown()) await notifier.setOngoing(id, null);
+	await keepOnlyPhotos([]);
+	eraseSharedFiles();
 }

@@ -1,4 +1,5 @@
 import type { Change } from '@/db/change';
+import type { Head } from '@/db/head';
 import type { View } from '@/db/ledger';
 import { milestoneWords } from '@/domain/entry-words';
 import { type Milestone, milestonesCrossed } from '@/domain/milestones';
@@ -25,15 +26,22 @@ async function stepsOf({ create = [], save = [] }: Deed, view: View): Promise<St
 	];
 }
 
-function newsOf(steps: readonly Step[], { head: { digest, device } }: View): Milestone[] {
-	const replacements = steps.flatMap(([before, after]): Replacement[] =>
-		after.kind === 'entry'
-			? [[before as Entry | undefined, { deletedAt: null, ...after } as Entry]]
-			: []
-	);
+/** The milestones that these replacements reach and that this device has yet to mention. */
+export function milestoneNews(
+	{ digest, device }: Head,
+	replacements: readonly Replacement[]
+): Milestone[] {
 	const after = updateTotals(digest.totals, replacements);
 	return milestonesCrossed(digest.standing.goal, digest.totals, after).filter(
 		({ id }) => !device.mentioned.includes(id)
+	);
+}
+
+function entriesReplaced(steps: readonly Step[]): Replacement[] {
+	return steps.flatMap(([before, after]): Replacement[] =>
+		after.kind === 'entry'
+			? [[before as Entry | undefined, { deletedAt: null, ...after } as Entry]]
+			: []
 	);
 }
 
@@ -54,7 +62,7 @@ export async function commitUndoable(decide: (view: View) => Deed | Promise<Deed
 	await commit(async (view) => {
 		const deed = await decide(view);
 		const steps = await stepsOf(deed, view);
-		const news = newsOf(steps, view);
+		const news = milestoneNews(view.head, entriesReplaced(steps));
 		const detail = milestoneWords(news, useBook.getState().notation) ?? deed.detail;
 		confirm = () => {
 			if (steps.length === 0) return notify({ title: deed.title });

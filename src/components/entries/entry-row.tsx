@@ -20,7 +20,13 @@ function iconFor({ source, actualMinor, plannedMinor }: Entry): IconName {
 	return actualMinor < plannedMinor ? 'scissors' : 'shopping-bag';
 }
 
-export const EntryRow = memo(function EntryRow({ entry }: { entry: Entry }): ReactNode {
+export const EntryRow = memo(function EntryRow({
+	entry,
+	readOnly,
+}: {
+	entry: Entry;
+	readOnly?: boolean;
+}): ReactNode {
 	const notation = useBook((book) => book.notation);
 	const locale = useBook((book) => book.region.locale);
 	const today = useClock((clock) => clock.today);
@@ -34,7 +40,7 @@ export const EntryRow = memo(function EntryRow({ entry }: { entry: Entry }): Rea
 			value={<Kept amount={diff} />}
 			detail={`${figure(entry.plannedMinor)} planned · ${figure(entry.actualMinor)} spent`}
 			aside={dayWords(entry.day, today, locale)}
-			onPress={() => openSheet(<EntrySheet entry={entry} />)}
+			onPress={readOnly ? undefined : () => openSheet(<EntrySheet entry={entry} />)}
 		/>
 	);
 });

@@ -11,8 +11,8 @@ import { editEntry, logEntry } from '@/store/entries';
 import { deleteRecord } from '@/store/undoable';
 
 import { AmountInput } from '../form/amount-input';
+import { DeleteButton } from '../sheet/delete-button';
 import { FormSheet, useSaving } from '../sheet/form-sheet';
-import { Button } from '../ui/button';
 import { DayInput } from './day-input';
 import { DiffFooter, useActualField } from './diff-footer';
 import { FilingInputs } from './filing-inputs';
@@ -101,14 +101,7 @@ export default function EntrySheet({ entry }: { entry?: Entry }): ReactNode {
 			</View>
 			<DayInput field={day} latest={latest} />
 			<FilingInputs value={filing} onChange={setFiling} />
-			{entry && (
-				<Button
-					title="Delete"
-					look="link"
-					icon="trash-2"
-					onPress={() => saving.run(() => deleteRecord(entry, entry.label))}
-				/>
-			)}
+			{entry && <DeleteButton saving={saving} job={() => deleteRecord(entry, entry.label)} />}
 		</FormSheet>
 	);
 }

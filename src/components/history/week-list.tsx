@@ -31,11 +31,19 @@ function WeekBand({ first, total }: { first: Day; total: Mills }): ReactNode {
 interface Props {
 	entries: readonly Entry[];
 	subtotal: (week: Week) => Mills;
+	/** Entries before this day are read-only. */
+	editableFrom?: Day;
 	empty: ReactElement;
 	footer?: ReactElement;
 }
 
-export function WeekList({ entries, subtotal, empty, footer }: Props): ReactNode {
+export function WeekList({
+	entries,
+	subtotal,
+	editableFrom = '',
+	empty,
+	footer,
+}: Props): ReactNode {
 	const weekStart = useBook((book) => book.weekStart);
 	const padding = useScrollPadding();
 	const sections = groupByWeek(entries, weekStart).map((week) => ({
@@ -47,7 +55,7 @@ export function WeekList({ entries, subtotal, empty, footer }: Props): ReactNode
 		<SectionList
 			sections={sections}
 			keyExtractor={({ id }) => id}
-			renderItem={({ item }) => <EntryRow entry={item} />}
+			renderItem={({ item }) => <EntryRow entry={item} readOnly={item.day < editableFrom} />}
 			renderSectionHeader={({ section: { week } }) => (
 				<WeekBand first={week.first} total={subtotal(week)} />
 			)}

@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { useTask } from '@/hooks/use-task';
+import { breathe } from '@/services/foreground';
+import { attempt } from '@/store/notices';
 import { eraseThisDevice } from '@/store/settings';
 
-import { Problem } from '../form/field-frame';
+import { TaskButton } from '../form/task-button';
 import { ask } from '../ui/ask';
-import { Button } from '../ui/button';
 import { Section } from '../ui/section';
 
 async function deleteAll(): Promise<void> {
@@ -16,20 +16,16 @@ async function deleteAll(): Promise<void> {
 		answers: ['Delete'],
 	});
 	if (!answer) return;
+	// First, while the routes are still mounted, so that the guide ends at Home.
 	router.dismissTo('/');
-	await eraseThisDevice();
+	await breathe();
+	attempt(eraseThisDevice(), 'Not everything could be deleted. Try again.');
 }
 
 export function DataSettings(): ReactNode {
-	const deleting = useTask();
 	return (
 		<Section title="Your data">
-			<Button
-				title="Delete all data"
-				icon="trash-2"
-				onPress={() => deleting.run(deleteAll)}
-			/>
-			<Problem message={deleting.problem} />
+			<TaskButton title="Delete all data" icon="trash-2" job={deleteAll} />
 		</Section>
 	);
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Screen } from '../ui/screen';
 import { DataSettings } from './data-settings';
 import { MoneySettings } from './money-settings';
+import { PlusSettings } from './plus-settings';
 import { ReminderSettings } from './reminder-settings';
 
 export default function SettingsScreen(): ReactNode {
@@ -10,6 +11,7 @@ export default function SettingsScreen(): ReactNode {
 		<Screen title="Settings">
 			<MoneySettings />
 			<ReminderSettings />
+			<PlusSettings />
 			<DataSettings />
 		</Screen>
 	);

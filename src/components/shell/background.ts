@@ -1,5 +1,8 @@
 import { useEffect } from 'react';
 
+import { sweepPhotos } from '@/store/goals';
+import { checkPlus } from '@/store/plus';
+import { runRules } from '@/store/recurring';
 import { runReminders } from '@/store/reminders';
 
 import { answerNotifications } from '../waiting/open-from-notification';
@@ -7,7 +10,9 @@ import { answerNotifications } from '../waiting/open-from-notification';
 /** Runs all that works by itself while the app is open. It draws nothing. */
 export default function Background(): null {
 	useEffect(() => {
-		const stops = [answerNotifications(), runReminders()];
+		void checkPlus();
+		void sweepPhotos();
+		const stops = [answerNotifications(), runReminders(), runRules()];
 		return () => stops.forEach((stop) => stop());
 	}, []);
 	return null;

@@ -15,6 +15,10 @@ const WIDTH = 288;
 const PLACES: { title: string; icon: IconName; href: Href }[] = [
 	{ title: 'Waiting', icon: 'clock', href: '/waiting' },
 	{ title: 'History', icon: 'list', href: '/history' },
+	{ title: 'Goals', icon: 'target', href: '/goals' },
+	{ title: 'Breakdowns', icon: 'bar-chart-2', href: '/breakdowns' },
+	{ title: 'Categories', icon: 'tag', href: '/categories' },
+	{ title: 'Recurring', icon: 'repeat', href: '/recurring' },
 	{ title: 'Settings', icon: 'settings', href: '/settings' },
 ];
 

@@ -12,3 +12,7 @@ export const SettingsScreen = deferred(() => import('../settings/settings-screen
 export const WaitingSheet = deferred(() => import('../waiting/waiting-sheet'));
 export const AnswerSheet = deferred(() => import('../waiting/answer-sheet'));
 export const WaitingScreen = deferred(() => import('../waiting/waiting-screen'));
+export const GoalsScreen = deferred(() => import('../goals/goals-screen'));
+export const BreakdownsScreen = deferred(() => import('../breakdowns/breakdowns-screen'));
+export const CategoriesScreen = deferred(() => import('../categories/categories-screen'));
+export const RecurringScreen = deferred(() => import('../recurring/recurring-screen'));

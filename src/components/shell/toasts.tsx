@@ -51,7 +51,8 @@ function Note(): ReactNode {
 	);
 }
 
-const CONFIG: ToastConfig = { note: () => <Note /> };
+// `success` is the default type, which the library draws, unseen but tappable, before any is shown.
+const CONFIG: ToastConfig = { success: () => <Note /> };
 const SLIDE = { type: 'timing', duration: 140 } as const;
 
 export default function Toasts(): ReactNode {
@@ -61,7 +62,6 @@ export default function Toasts(): ReactNode {
 	useEffect(() => {
 		if (!notice) return Toast.hide();
 		Toast.show({
-			type: 'note',
 			onHide: () => useNotice.getState().notice === notice && notify(null),
 		});
 		announce([notice.title, notice.detail].filter(Boolean).join('. '));

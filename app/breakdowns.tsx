@@ -1,0 +1,1 @@
+export { BreakdownsScreen as default } from '@/components/shell/parts';

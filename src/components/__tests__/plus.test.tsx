@@ -1,0 +1,165 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { ImageManipulator } from 'expo-image-manipulator';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+import { shareAsync } from 'expo-sharing';
+
+import { files } from '../../../testing/file-system';
+import { centre } from '../../../testing/notification-centre';
+import { setPhone } from '../../../testing/phone';
+import { aCategory, aGoal, anEntry, aPlan, aRule, PLUS } from '../../../testing/records';
+import { button, fill, launch, log, pass, returnToApp, tap, total } from '../../../testing/screens';
+import { useBook } from '../../store/book';
+import { billing } from '../../store/local-billing';
+
+const LAPSED = { plusSeen: true };
+const book = () => useBook.getState();
+
+describe('billing', () => {
+	test('a slow purchase shows a spinner, and is made once', async () => {
+		await launch({ path: '/settings' });
+		const purchase = jest
+			.spyOn(billing, 'purchase')
+			.mockImplementationOnce(
+				() => new Promise((done) => setTimeout(done, 5000, 'purchased'))
+			);
+		await tap('Get Plus', 'Get Plus');
+		expect(button('Get Plus')).toBeBusy();
+		expect(book().tier).toBe('free');
+		await pass(5000);
+		expect([book().tier, purchase.mock.calls.length]).toEqual(['plus', 1]);
+	});
+
+	test.each([
+		['failed', () => Promise.reject(new Error('E_NETWORK')), /did not go through/],
+		['refused', async () => 'refused', /not completed/],
+	])('a %s purchase changes nothing, and says so', async (_name, result, message) => {
+		await launch({ path: '/settings' });
+		jest.spyOn(billing, 'purchase').mockImplementationOnce(result);
+		await tap('Get Plus');
+		expect(screen.getByTestId('form-error')).toHaveTextContent(message);
+		expect(book().tier).toBe('free');
+	});
+
+	test('Restore never takes Plus away', async () => {
+		await launch({ path: '/settings', device: PLUS });
+		jest.spyOn(billing, 'restore').mockResolvedValueOnce(false);
+		await tap('Restore purchase');
+		expect(book().tier).toBe('plus');
+	});
+});
+
+test('after a lapse the views are read-only, export and logging work, and rules earn nothing', async () => {
+	await launch({
+		device: LAPSED,
+		records: [aGoal(), aRule({ startDate: '2026-10-01' }), anEntry({ day: '2026-01-01' })],
+	});
+	await log('Tea', '3');
+	await tap('Menu', 'Goals');
+	expect(screen.getByTestId('goal-row')).toHaveTextContent(/Bike/);
+	expect(screen.queryByRole('button', { name: /Bike|New goal/ })).toBeNull();
+	await tap('Back', 'Menu', 'History', 'Export CSV');
+	expect(screen.queryByRole('button', { name: /Coffee/ })).toBeNull();
+	expect(String(files.get('file:///cache/savings.csv'))).toContain('2026-01-01,"Coffee"');
+	await tap('Back', 'Menu', 'Settings', 'Get Plus');
+	expect(book().digest.entryCount).toBe(2);
+});
+
+test('exporting twice shares the file twice', async () => {
+	await launch({ device: PLUS, records: [anEntry()], path: '/history' });
+	shareAsync.mockClear();
+	await tap('Export CSV', 'Export CSV');
+	const call = [
+		'file:///cache/savings.csv',
+		{ mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' },
+	];
+	expect(shareAsync.mock.calls).toEqual([call, call]);
+});
+
+test('a chip carries over its category and goal', async () => {
+	const [category, goal] = [aCategory(), aGoal()];
+	const filing = { categoryId: category.id, goalId: goal.id };
+	await launch({ device: PLUS, records: [category, goal, anEntry(filing)] });
+	await fireEvent.press(screen.getByTestId('skip-again'));
+	await pass();
+	expect(book().digest.recent).toMatchObject([filing, filing]);
+});
+
+test('a rule opened in Helsinki and then in Tokyo makes no duplicates, and is not restamped', async () => {
+	const rule = aRule();
+	await launch({
+		device: PLUS,
+		records: [rule],
+		at: Date.parse('2027-01-06T20:00+02:00'),
+		calendar: { timeZone: 'Europe/Helsinki' },
+	});
+	setPhone({ calendar: { timeZone: 'Asia/Tokyo' } });
+	await returnToApp();
+	expect(total('all-time')).toHaveTextContent('45.00');
+	expect(book().digest.standing.rule).toEqual([rule]);
+});
+
+test('a long catch-up says what it left out', async () => {
+	await launch({ device: PLUS, records: [aRule({ startDate: '2024-07-06' })] });
+	expect(screen.getByTestId('toast')).toHaveTextContent(
+		/24 recurring savings added.*6 older ones were left out/
+	);
+});
+
+async function addGoalWithPhoto(sizes) {
+	const resize = jest.fn(() => ({
+		renderAsync: async () => ({
+			saveAsync: async () => ({
+				uri: 'blob',
+				base64: Buffer.alloc(sizes.shift()).toString('base64'),
+			}),
+		}),
+	}));
+	ImageManipulator.manipulate.mockReturnValue({ resize });
+	await tap('Menu', 'Goals', 'New goal');
+	await fill({ Name: 'Trip', Target: '500' });
+	await tap('Add photo', 'Save');
+	return resize;
+}
+
+const PICKED = { assets: [{ uri: 'ph://1', width: 3000, height: 4000 }] };
+
+test('a photo is shrunk until it fits 200 KB, and kept in the app’s own storage', async () => {
+	await launch({ device: PLUS });
+	launchImageLibraryAsync.mockResolvedValueOnce(PICKED);
+	const resize = await addGoalWithPhoto([200_001, 150_000]);
+	expect(resize.mock.calls).toEqual([[{ height: 1024 }], [{ height: 800 }]]);
+	expect(
+		files.get(`file:///documents/photos/${book().digest.standing.goal[0].photoId}.jpg`)
+	).toHaveLength(150_000);
+});
+
+test('with the photo denied, the goal saves without it', async () => {
+	await launch({ device: PLUS });
+	launchImageLibraryAsync.mockRejectedValueOnce(new Error('User rejected permissions'));
+	await addGoalWithPhoto([]);
+	expect(book().digest.standing.goal).toMatchObject([
+		{ name: 'Trip', targetMinor: 50000, photoId: null },
+	]);
+});
+
+test('Delete all leaves no rule, plan, goal, photo or reminder, and starts again at Home', async () => {
+	await launch({
+		device: PLUS,
+		records: [aRule(), aPlan()],
+		notifications: { state: 'granted' },
+	});
+	launchImageLibraryAsync.mockResolvedValueOnce(PICKED);
+	await addGoalWithPhoto([1000]);
+	expect([centre.pending.size, centre.shown.size]).toEqual([1, 1]);
+	await tap('Back', 'Menu', 'Settings', 'Delete all data', 'Delete');
+	expect([centre.pending.size, centre.shown.size, [...files.values()].filter(Boolean)]).toEqual([
+		0,
+		0,
+		[],
+	]);
+	expect(await AsyncStorage.getAllKeys()).toEqual(['savings/head']);
+	expect(await AsyncStorage.getItem('savings/head')).not.toMatch(/Gym|Dinner|Trip/);
+	await tap('Next', 'Next', 'Start');
+	expect(button('Log')).toBeOnTheScreen();
+});

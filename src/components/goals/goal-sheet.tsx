@@ -1,0 +1,101 @@
+import { type ReactNode, useState } from 'react';
+
+import { CHALLENGE_UNITS } from '@/domain/goals';
+import { rescale, toMills } from '@/domain/money/amounts';
+import { writeMoney } from '@/domain/money/format';
+import type { Goal } from '@/domain/records';
+import { useAmountField, useDecimals } from '@/hooks/use-amount-field';
+import { collect, useLabelField } from '@/hooks/use-field';
+import { pickPhoto } from '@/services/photo-picker';
+import { useBook } from '@/store/book';
+import { saveGoal } from '@/store/goals';
+import { deleteRecord } from '@/store/undoable';
+
+import { AmountInput } from '../form/amount-input';
+import { FieldFrame } from '../form/field-frame';
+import { Select } from '../form/select';
+import { TaskButton } from '../form/task-button';
+import { TextField } from '../form/text-field';
+import { DeleteButton } from '../sheet/delete-button';
+import { FormSheet, useSaving } from '../sheet/form-sheet';
+import { Button } from '../ui/button';
+import { Hint, Words } from '../ui/words';
+import { Photo, useStoredPhoto } from './goal-photo';
+
+const TYPES = [
+	{ value: 'normal', label: 'Normal' },
+	{ value: 'week52Small', label: '52-week, start small' },
+	{ value: 'week52Big', label: '52-week, start big' },
+] as const;
+
+export function GoalSheet({ goal }: { goal?: Goal }): ReactNode {
+	const notation = useBook((book) => book.notation);
+	const saving = useSaving();
+	const [decimals] = useDecimals(goal);
+	const name = useLabelField(goal?.name, 'name');
+	const target = useAmountField({
+		decimals,
+		initial: goal && { minor: goal.targetMinor, decimals: goal.decimals },
+	});
+	const [type, setType] = useState<Goal['type']>(goal?.type ?? 'normal');
+	const [photo, setPhoto] = useState<string | null>();
+	const stored = useStoredPhoto(goal?.photoId);
+	const shown = photo === undefined ? stored : photo;
+	const normal = type === 'normal';
+
+	const save = (): void =>
+		saving.run(() => {
+			const values = normal ? collect({ name, targetMinor: target }) : collect({ name });
+			return (
+				values &&
+				saveGoal(
+					{
+						targetMinor: rescale(CHALLENGE_UNITS, 0, decimals),
+						...values,
+						decimals,
+						type,
+						photo,
+					},
+					goal
+				)
+			);
+		});
+	const choose = async (): Promise<void> => setPhoto((await pickPhoto()) ?? photo);
+	const money = (units: number): string => writeMoney(toMills(units, 0), notation);
+	const [from, to] = type === 'week52Big' ? [52, 1] : [1, 52];
+
+	return (
+		<FormSheet
+			title={goal ? 'Edit goal' : 'New goal'}
+			saving={saving}
+			onSave={save}
+			edited={name.edited || target.edited || photo !== undefined}
+			operators={normal}
+		>
+			<TextField name="Name" field={name} autoFocus={!goal} onReturn={target.focus} />
+			<Select name="Type" options={TYPES} value={type} onChange={setType} />
+			{normal ? (
+				<AmountInput name="Target" field={target} returnKeyType="done" onReturn={save} />
+			) : (
+				<FieldFrame name="Target">
+					<Words variant="title">{money(CHALLENGE_UNITS)}</Words>
+					<Hint>
+						From {money(from)} in week 1 to {money(to)} in week 52. A missed week resets
+						nothing.
+					</Hint>
+				</FieldFrame>
+			)}
+			{shown !== null && <Photo base64={shown} width="100%" height={160} />}
+			<TaskButton
+				title={shown ? 'Change photo' : 'Add photo'}
+				icon="image"
+				job={choose}
+				fallback="That photo could not be used. You can save the goal without it."
+			/>
+			{shown !== null && (
+				<Button title="Remove photo" look="quiet" onPress={() => setPhoto(null)} />
+			)}
+			{goal && <DeleteButton saving={saving} job={() => deleteRecord(goal, goal.name)} />}
+		</FormSheet>
+	);
+}

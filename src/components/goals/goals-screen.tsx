@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+
+import { challengeWeek, percentOf, WEEKS } from '@/domain/goals';
+import { goalTarget } from '@/domain/milestones';
+import { toMills } from '@/domain/money/amounts';
+import { writeMoney } from '@/domain/money/format';
+import type { Goal } from '@/domain/records';
+import { goalTotal } from '@/domain/totals';
+import { useBook } from '@/store/book';
+import { useClock } from '@/store/clock';
+
+import { PlusScreen, useEditor } from '../plus/plus-screen';
+import { Bar } from '../ui/bar';
+import { Kept } from '../ui/figure';
+import { IconDisc } from '../ui/icon';
+import { Row } from '../ui/row';
+import { Hint } from '../ui/words';
+import { Photo, useStoredPhoto } from './goal-photo';
+import { GoalSheet } from './goal-sheet';
+
+function GoalRow({ goal }: { goal: Goal }): ReactNode {
+	const notation = useBook((book) => book.notation);
+	const totals = useBook((book) => book.digest.totals);
+	const today = useClock((clock) => clock.today);
+	const photo = useStoredPhoto(goal.photoId);
+	const edit = useEditor(<GoalSheet goal={goal} />);
+	const kept = goalTotal(totals, goal.id);
+	const percent = percentOf(kept, goalTarget(goal));
+	const challenge = percent < 100 && challengeWeek(goal, today);
+	return (
+		<Row
+			testID="goal-row"
+			lead={
+				photo ? (
+					<Photo base64={photo} width={56} height={56} />
+				) : (
+					<IconDisc name={percent < 100 ? 'target' : 'award'} tone="kept" size={56} />
+				)
+			}
+			title={goal.name}
+			value={<Kept amount={kept} />}
+			detail={`Target ${writeMoney(goalTarget(goal), notation)}`}
+			aside={percent < 100 ? `${percent}%` : 'Reached'}
+			onPress={edit}
+		>
+			<Bar percent={percent} />
+			{challenge && (
+				<Hint className="mt-2">
+					Week {challenge.week} of {WEEKS}:{' '}
+					{writeMoney(toMills(challenge.units, 0), notation)}
+				</Hint>
+			)}
+		</Row>
+	);
+}
+
+export default function GoalsScreen(): ReactNode {
+	const goals = useBook((book) => book.digest.standing.goal);
+	return (
+		<PlusScreen
+			title="Goals"
+			icon="target"
+			purpose="Name something to save for, or take the 52-week challenge. Choose the goal as you log, and each Diff counts toward it."
+			empty={goals.length === 0}
+			add={{ title: 'New goal', sheet: <GoalSheet /> }}
+		>
+			{goals.map((goal) => (
+				<GoalRow key={goal.id} goal={goal} />
+			))}
+		</PlusScreen>
+	);
+}

@@ -1,0 +1,61 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { useBook } from '@/store/book';
+
+import { openSheet } from '../sheet/sheet-state';
+import { Button } from '../ui/button';
+import type { IconName } from '../ui/icon';
+import { Screen } from '../ui/screen';
+import { Blank } from '../ui/section';
+import { Hint } from '../ui/words';
+import { GetPlus } from './plus-offer';
+
+export function LapseNote(): ReactNode {
+	const lapsed = useBook((book) => book.tier === 'lapsed');
+	return (
+		lapsed && (
+			<Hint className="border-b border-rule bg-wash px-5 py-3">
+				Plus has ended. All of this is kept, and is read-only until you get Plus again in
+				Settings.
+			</Hint>
+		)
+	);
+}
+
+/** The tap that opens a record's sheet; none while the Plus views are read-only. */
+export function useEditor(sheet: ReactElement): (() => void) | undefined {
+	return useBook((book) => book.tier === 'plus') ? () => openSheet(sheet) : undefined;
+}
+
+interface Props {
+	title: string;
+	icon: IconName;
+	/** What the screen is for. It serves free users and the empty screen alike. */
+	purpose: string;
+	empty: boolean;
+	add?: { title: string; sheet: ReactElement };
+	children: ReactNode;
+}
+
+/** A screen of the paid tier: an offer when free, and read-only after a lapse. */
+export function PlusScreen({ title, icon, purpose, empty, add, children }: Props): ReactNode {
+	const tier = useBook((book) => book.tier);
+	if (tier === 'free') {
+		return (
+			<Screen title={title}>
+				<Blank icon={icon} title="Part of Plus" text={purpose}>
+					<GetPlus />
+				</Blank>
+			</Screen>
+		);
+	}
+	const actions = add && tier === 'plus' && (
+		<Button title={add.title} look="primary" icon="plus" onPress={() => openSheet(add.sheet)} />
+	);
+	return (
+		<Screen title={title} actions={actions}>
+			<LapseNote />
+			{empty ? <Blank icon={icon} title="Nothing here yet" text={purpose} /> : children}
+		</Screen>
+	);
+}

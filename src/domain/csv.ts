@@ -1,0 +1,44 @@
+import Papa from 'papaparse';
+
+import type { Digest } from './digest';
+import { diffOf } from './entries';
+import { toMills } from './money/amounts';
+import { writePlain } from './money/format';
+import type { Entry } from './records';
+
+/** Without the byte-order mark, Excel reads UTF-8 as its local code page. */
+const HEADER = '\ufeffdate,label,planned,actual,diff,category,goal\r\n';
+const IS_TEXT = [false, true, false, false, false, true, true];
+/** What a spreadsheet would run, full-width signs included. Such text gets a leading apostrophe. */
+const FORMULA = /^[=+\-@\t\r＝＋－＠]/;
+
+/** Takes entries newest first, and writes them oldest first. */
+export function entriesToCsv(
+	entries: readonly Entry[],
+	{ category, goal }: Pick<Digest['standing'], 'category' | 'goal'>
+): string {
+	const names = new Map<string | null, string>(
+		[...category, ...goal].map(({ id, name }) => [id, name])
+	);
+	const rows = entries.map((entry) => {
+		const { decimals } = entry;
+		const amounts = [
+			toMills(entry.plannedMinor, decimals),
+			toMills(entry.actualMinor, decimals),
+			diffOf(entry),
+		];
+		return [
+			entry.day,
+			entry.label,
+			...amounts.map((amount) => writePlain(amount, decimals)),
+			names.get(entry.categoryId) ?? '',
+			names.get(entry.goalId) ?? '',
+		];
+	});
+	const body = Papa.unparse(rows.reverse(), {
+		quotes: IS_TEXT,
+		escapeFormulae: FORMULA,
+		newline: '\r\n',
+	});
+	return HEADER + (body && `${body}\r\n`);
+}

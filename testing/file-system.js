@@ -1,0 +1,47 @@
+/** Stands in for expo-file-system, as strict as the real one about what exists. */
+const files = new Map();
+
+class Node {
+	constructor(...parts) {
+		this.uri = parts.map((part) => part.uri ?? part).join('/');
+		this.name = this.uri.split('/').at(-1);
+	}
+
+	get exists() {
+		return files.has(this.uri);
+	}
+
+	create({ overwrite, idempotent } = {}) {
+		if (this.exists && !overwrite && !idempotent) throw new Error(`${this.uri} already exists`);
+		files.set(this.uri, null);
+	}
+
+	delete() {
+		if (!files.delete(this.uri)) throw new Error(`${this.uri} does not exist`);
+	}
+}
+
+class File extends Node {
+	async write(content, { encoding }) {
+		files.set(this.uri, Buffer.from(content, encoding));
+	}
+
+	async base64() {
+		return files.get(this.uri).toString('base64');
+	}
+}
+
+class Directory extends Node {
+	list() {
+		return [...files.keys()]
+			.filter((uri) => uri.startsWith(`${this.uri}/`))
+			.map((uri) => new File(uri));
+	}
+}
+
+module.exports = {
+	files,
+	File,
+	Directory,
+	Paths: { cache: new Directory('file:///cache'), document: new Directory('file:///documents') },
+};
