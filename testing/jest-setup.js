@@ -21,6 +21,7 @@ jest.mock('expo-image-manipulator', () => ({
 	SaveFormat: { JPEG: 'jpeg' },
 	ImageManipulator: { manipulate: jest.fn() },
 }));
+jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
 jest.mock('expo-crypto', () => require('./expo-crypto'));
 
 // Android's date dialogs are native modules that the preset does not know.

@@ -15,6 +15,8 @@ const WIDTH = 288;
 const PLACES: { title: string; icon: IconName; href: Href }[] = [
 	{ title: 'Waiting', icon: 'clock', href: '/waiting' },
 	{ title: 'History', icon: 'list', href: '/history' },
+	{ title: 'Recap & milestones', icon: 'award', href: '/recap' },
+	{ title: 'Year in review', icon: 'calendar', href: '/year' },
 	{ title: 'Goals', icon: 'target', href: '/goals' },
 	{ title: 'Breakdowns', icon: 'bar-chart-2', href: '/breakdowns' },
 	{ title: 'Categories', icon: 'tag', href: '/categories' },

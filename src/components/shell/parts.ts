@@ -16,3 +16,5 @@ export const GoalsScreen = deferred(() => import('../goals/goals-screen'));
 export const BreakdownsScreen = deferred(() => import('../breakdowns/breakdowns-screen'));
 export const CategoriesScreen = deferred(() => import('../categories/categories-screen'));
 export const RecurringScreen = deferred(() => import('../recurring/recurring-screen'));
+export const RecapScreen = deferred(() => import('../recap/recap-screen'));
+export const YearScreen = deferred(() => import('../recap/year-screen'));

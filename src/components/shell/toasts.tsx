@@ -26,7 +26,7 @@ function Note(): ReactNode {
 		<View className="w-full px-4" pointerEvents="box-none">
 			<View
 				testID="toast"
-				className="min-h-14 flex-row flex-wrap items-center justify-end rounded-2xl bg-body py-2 pl-4 pr-2"
+				className="min-h-14 flex-row flex-wrap content-center items-center justify-end rounded-2xl bg-body py-2 pl-4 pr-2"
 			>
 				<View className="min-w-40 flex-1 pr-2">
 					<Words variant="strong" tone="page">
@@ -70,7 +70,7 @@ export default function Toasts(): ReactNode {
 	return (
 		<View
 			pointerEvents="box-none"
-			className="absolute inset-x-0 top-0"
+			className="absolute inset-x-0 top-0 overflow-hidden web:overflow-clip"
 			style={{ bottom: lift }}
 		>
 			<Toast
