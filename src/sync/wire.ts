@@ -1,0 +1,167 @@
+import { z } from 'zod';
+
+/** What the server accepts. docs/sync.md lists these for users. */
+export const LIMITS = {
+	/** Characters of ciphertext. The largest blob, a goal with its photo, has about 360,000. */
+	blobSize: 500_000,
+	batchBlobs: 500,
+	bodyBytes: 2_000_000,
+	accountBytes: 200_000_000,
+	devices: 20,
+};
+
+/** 32 bytes in base64url: an id, a key, a token or a proof. */
+const bytes32 = z.string().regex(/^[\w-]{43}$/, 'must be 32 bytes in base64url');
+const sealed = z.string().regex(/^[A-Za-z0-9+/]*={0,2}$/, 'must be base64');
+const stamp = z.int().nonnegative();
+const encoded = z.string().max(20_000);
+
+const blob = z.object({
+	id: bytes32,
+	updatedAt: stamp,
+	deleted: z.boolean(),
+	ciphertext: sealed.max(LIMITS.blobSize, `a blob can have ${LIMITS.blobSize} characters`),
+});
+
+const credential = {
+	id: z.string().min(1).max(1400),
+	rawId: encoded,
+	type: z.literal('public-key'),
+	clientExtensionResults: z.object({}),
+};
+const attestation = z.object({
+	...credential,
+	response: z.object({ clientDataJSON: encoded, attestationObject: encoded }),
+});
+const assertion = z.object({
+	...credential,
+	response: z.object({
+		clientDataJSON: encoded,
+		authenticatorData: encoded,
+		signature: encoded,
+		userHandle: encoded.optional(),
+	}),
+});
+
+/** `secret` lets a device that was approved before sign in again without approval. */
+const newDevice = z.object({
+	name: z.string().trim().min(1).max(120),
+	publicKey: bytes32,
+	secret: bytes32,
+});
+const recovery = z.object({ proof: bytes32, wrappedKey: sealed.max(200) });
+const grant = z.object({ senderKey: bytes32, wrappedKey: sealed.max(200) });
+const session = z.object({
+	token: bytes32,
+	deviceId: bytes32,
+	approved: z.boolean(),
+	plus: z.boolean(),
+});
+const device = z.object({
+	id: bytes32,
+	name: z.string(),
+	approved: z.boolean(),
+	publicKey: bytes32,
+});
+const code = z.string().regex(/^\d{6}$/);
+const none = z.object({});
+
+/**
+ * Every call: `POST /api/<name>` with a JSON body. `access` is who may make it: anyone, any
+ * signed-in device, or only an approved one.
+ */
+export const CALLS = {
+	challenge: {
+		access: 'anyone',
+		request: none,
+		response: z.object({ challenge: bytes32, rpId: z.string() }),
+	},
+	register: {
+		access: 'anyone',
+		request: z.object({
+			accountId: bytes32,
+			passkey: attestation,
+			device: newDevice,
+			recovery,
+		}),
+		response: session,
+	},
+	signIn: {
+		access: 'anyone',
+		request: z.object({ passkey: assertion, device: newDevice }),
+		response: session,
+	},
+
+	requestApproval: { access: 'signedIn', request: none, response: z.object({ code }) },
+	readApproval: {
+		access: 'signedIn',
+		request: none,
+		response: z.object({
+			state: z.enum(['pending', 'approved', 'denied', 'expired']),
+			grant: grant.nullable(),
+		}),
+	},
+	recover: {
+		access: 'signedIn',
+		request: recovery.pick({ proof: true }),
+		response: recovery.pick({ wrappedKey: true }),
+	},
+	readPlus: { access: 'signedIn', request: none, response: z.object({ plus: z.boolean() }) },
+	/** With `forget`, the device also leaves the account's list. */
+	signOut: { access: 'signedIn', request: z.object({ forget: z.boolean() }), response: none },
+
+	listDevices: {
+		access: 'approved',
+		request: none,
+		response: z.object({
+			devices: z.array(device),
+			requests: z.array(device.extend({ code })),
+		}),
+	},
+	approve: {
+		access: 'approved',
+		request: z.object({ deviceId: bytes32, grant }),
+		response: none,
+	},
+	deny: { access: 'approved', request: z.object({ deviceId: bytes32 }), response: none },
+	removeDevice: { access: 'approved', request: z.object({ deviceId: bytes32 }), response: none },
+	setRecovery: { access: 'approved', request: recovery, response: none },
+	setPlus: { access: 'approved', request: z.object({ plus: z.boolean() }), response: none },
+	deleteAccount: { access: 'approved', request: none, response: none },
+
+	/** `before` and `after` are the account's sequence number on either side of the push. */
+	push: {
+		access: 'approved',
+		request: z.object({
+			blobs: z
+				.array(blob)
+				.max(LIMITS.batchBlobs, `a push can have ${LIMITS.batchBlobs} blobs`),
+		}),
+		response: z.object({ before: stamp, after: stamp }),
+	},
+	/** Blobs are checked one by one on the device, so that a bad one does not fail its page. */
+	pull: {
+		access: 'approved',
+		request: z.object({ cursor: stamp }),
+		response: z.object({ blobs: z.array(z.unknown()), cursor: stamp, newest: stamp }),
+	},
+	readBlob: {
+		access: 'approved',
+		request: z.object({ id: bytes32 }),
+		response: z.object({ blob: z.unknown() }),
+	},
+} as const;
+
+export const sealedBlob = blob;
+export const failure = z.object({ error: z.string() });
+
+export type CallName = keyof typeof CALLS;
+export type RequestOf<N extends CallName> = z.infer<(typeof CALLS)[N]['request']>;
+export type ResponseOf<N extends CallName> = z.infer<(typeof CALLS)[N]['response']>;
+export type SealedBlob = z.infer<typeof blob>;
+export type Attestation = z.infer<typeof attestation>;
+export type Assertion = z.infer<typeof assertion>;
+export type Grant = z.infer<typeof grant>;
+export type Recovery = z.infer<typeof recovery>;
+export type Session = z.infer<typeof session>;
+export type Device = z.infer<typeof device>;
