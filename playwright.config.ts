@@ -6,6 +6,7 @@ const PORT = process.env.E2E_PORT ?? '8790';
 
 export default defineConfig({
 	testDir: 'e2e',
+	outputDir: 'test-results/journeys',
 	testMatch: '*.journey.ts',
 	fullyParallel: true,
 	forbidOnly: Boolean(process.env.CI),
@@ -22,7 +23,7 @@ export default defineConfig({
 	},
 	webServer: {
 		command: 'bun server/main.ts',
-		url: `http://127.0.0.1:${PORT}`,
-		env: { PORT },
+		url: `http://127.0.0.1:${PORT}/health`,
+		env: { PORT, DATA_DIR: 'test-results/server', ADDRESS_REQUESTS_A_MINUTE: '1000' },
 	},
 });

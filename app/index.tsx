@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { HomeActions } from '@/components/home/home-actions';
 import { LatestEntries } from '@/components/home/latest-entries';
+import { SignInPrompt } from '@/components/home/sign-in-prompt';
 import { SkipAgain } from '@/components/home/skip-again';
 import { TotalsStrip } from '@/components/home/totals-strip';
 import { WaitingChips } from '@/components/home/waiting-chips';
@@ -18,6 +19,7 @@ export default function Home(): ReactNode {
 				<TotalsStrip />
 				<WaitingChips />
 				<SkipAgain />
+				<SignInPrompt />
 				<LatestEntries />
 			</Scroller>
 			<HomeActions />

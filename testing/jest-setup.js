@@ -22,6 +22,17 @@ jest.mock('expo-image-manipulator', () => ({
 	ImageManipulator: { manipulate: jest.fn() },
 }));
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
+jest.mock('expo-network', () => ({ addNetworkStateListener: jest.fn(() => ({ remove() {} })) }));
+jest.mock('expo-secure-store', () => {
+	const keychain = new Map();
+	return {
+		AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'this device only',
+		getItemAsync: async (key) => keychain.get(key) ?? null,
+		setItemAsync: jest.fn(async (key, value) => void keychain.set(key, value)),
+		deleteItemAsync: async (key) => void keychain.delete(key),
+	};
+});
+require('react-native').NativeModules.Passkey = { create: jest.fn(), get: jest.fn() };
 jest.mock('expo-crypto', () => require('./expo-crypto'));
 
 // Android's date dialogs are native modules that the preset does not know.

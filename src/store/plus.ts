@@ -2,6 +2,7 @@ import type { Head } from '@/db/head';
 import { shiftDays } from '@/domain/calendar';
 import { Refusal } from '@/domain/checked';
 import { tierOf } from '@/domain/settings';
+import { progressOf } from '@/sync/progress';
 
 import { commit, useBook } from './book';
 import { present } from './clock';
@@ -21,7 +22,8 @@ export function requirePlus({ device, digest }: Head, adding?: 'category' | 'goa
 
 export function setPlus(plusActive: boolean): Promise<void> {
 	const yesterday = shiftDays(present().today, -1);
-	return commit(({ head: { device, digest } }) => {
+	return commit(({ head }) => {
+		const { device, digest } = head;
 		if (device.plusActive === plusActive) return {};
 		// Rules pause during a lapse, so they go on from today.
 		const resumed = tierOf(device) === 'lapsed' ? digest.standing.rule : [];
@@ -29,7 +31,11 @@ export function setPlus(plusActive: boolean): Promise<void> {
 			...device.lastAppliedOn,
 			...Object.fromEntries(resumed.map(({ id }) => [id, yesterday])),
 		};
-		return { device: { plusActive, plusSeen: true, lastAppliedOn } };
+		const progress = progressOf(head);
+		return {
+			device: { plusActive, plusSeen: true, lastAppliedOn },
+			sync: progress && { ...progress, plusUnsent: plusActive },
+		};
 	});
 }
 

@@ -2,30 +2,44 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { breathe } from '@/services/foreground';
+import { deleteAccount, leaveAndErase, unsentChanges } from '@/store/account';
 import { attempt } from '@/store/notices';
-import { eraseThisDevice } from '@/store/settings';
+import { useSignedIn } from '@/store/session';
 
 import { TaskButton } from '../form/task-button';
 import { ask } from '../ui/ask';
 import { Section } from '../ui/section';
 
-async function deleteAll(): Promise<void> {
+const WITH_ACCOUNT = 'This device and the account';
+
+async function deleteAll(signedIn: boolean): Promise<void> {
+	const unsent = await unsentChanges().catch(() => 0);
+	const warnings = [
+		'Everything that the app keeps on this device will be deleted. This cannot be undone.',
+		unsent > 0 &&
+			`${unsent} ${unsent === 1 ? 'change has' : 'changes have'} not been synced, and will be lost.`,
+		signedIn &&
+			'To get the account’s data back here, you will need another device or your recovery words. If you delete the account too, other devices keep their copy and are signed out.',
+	];
 	const answer = await ask({
 		title: 'Delete all data?',
-		text: 'Every entry and setting on this device will be deleted. This cannot be undone.',
-		answers: ['Delete'],
+		text: warnings.filter(Boolean).join('\n\n'),
+		answers: signedIn ? ['This device only', WITH_ACCOUNT] : ['Delete'],
 	});
 	if (!answer) return;
+	// If the server cannot be reached, this stops here with the device's data whole.
+	if (answer === WITH_ACCOUNT) await deleteAccount();
 	// First, while the routes are still mounted, so that the guide ends at Home.
 	router.dismissTo('/');
 	await breathe();
-	attempt(eraseThisDevice(), 'Not everything could be deleted. Try again.');
+	attempt(leaveAndErase(), 'Not everything could be deleted. It will be at the next start.');
 }
 
 export function DataSettings(): ReactNode {
+	const signedIn = useSignedIn();
 	return (
 		<Section title="Your data">
-			<TaskButton title="Delete all data" icon="trash-2" job={deleteAll} />
+			<TaskButton title="Delete all data" icon="trash-2" job={() => deleteAll(signedIn)} />
 		</Section>
 	);
 }

@@ -5,6 +5,7 @@ import { DataSettings } from './data-settings';
 import { MoneySettings } from './money-settings';
 import { PlusSettings } from './plus-settings';
 import { ReminderSettings } from './reminder-settings';
+import { SyncSettings } from './sync-settings';
 
 export default function SettingsScreen(): ReactNode {
 	return (
@@ -12,6 +13,7 @@ export default function SettingsScreen(): ReactNode {
 			<MoneySettings />
 			<ReminderSettings />
 			<PlusSettings />
+			<SyncSettings />
 			<DataSettings />
 		</Screen>
 	);

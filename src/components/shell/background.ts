@@ -4,6 +4,7 @@ import { sweepPhotos } from '@/store/goals';
 import { checkPlus } from '@/store/plus';
 import { runRules } from '@/store/recurring';
 import { runReminders } from '@/store/reminders';
+import { runSync } from '@/store/sync';
 
 import { answerNotifications } from '../waiting/open-from-notification';
 
@@ -12,7 +13,7 @@ export default function Background(): null {
 	useEffect(() => {
 		void checkPlus();
 		void sweepPhotos();
-		const stops = [answerNotifications(), runReminders(), runRules()];
+		const stops = [answerNotifications(), runReminders(), runRules(), runSync()];
 		return () => stops.forEach((stop) => stop());
 	}, []);
 	return null;

@@ -18,3 +18,5 @@ export const CategoriesScreen = deferred(() => import('../categories/categories-
 export const RecurringScreen = deferred(() => import('../recurring/recurring-screen'));
 export const RecapScreen = deferred(() => import('../recap/recap-screen'));
 export const YearScreen = deferred(() => import('../recap/year-screen'));
+export const SignInScreen = deferred(() => import('../account/sign-in-screen'));
+export const DevicesScreen = deferred(() => import('../account/devices-screen'));

@@ -1,0 +1,78 @@
+import { type ReactNode, useState } from 'react';
+
+import { usePolling } from '@/hooks/use-polling';
+import { approveDevice, listDevices, turnAway } from '@/store/account';
+import { attempt } from '@/store/notices';
+import { useSession } from '@/store/session';
+import { checkWordsFor } from '@/sync/account-key';
+import type { Device, ResponseOf } from '@/sync/wire';
+
+import { Problem } from '../form/field-frame';
+import { TaskButton } from '../form/task-button';
+import { ask } from '../ui/ask';
+import { Button } from '../ui/button';
+import { IconDisc } from '../ui/icon';
+import { Row } from '../ui/row';
+import { Screen } from '../ui/screen';
+import { Divider, Section } from '../ui/section';
+import { Hint, Words } from '../ui/words';
+import { PairingCode } from './pairing-code';
+
+async function remove(device: Device): Promise<void> {
+	const text =
+		'It is signed out and stops syncing, and needs approval to come back. It keeps the data that it already has.';
+	if (await ask({ title: `Remove ${device.name}?`, text, answers: ['Remove device'] }))
+		await turnAway('removeDevice', device);
+}
+
+export default function DevicesScreen(): ReactNode {
+	const ownId = useSession((session) => session.identity?.deviceId);
+	const [list, setList] = useState<ResponseOf<'listDevices'>>();
+	const refresh = (): Promise<void> => listDevices().then(setList);
+	const problem = usePolling(refresh);
+	return (
+		<Screen title="Devices">
+			{/* Keyed by public key: if the server changed it, the button under the finger would go. */}
+			{list?.requests.map((request) => (
+				<Section key={request.publicKey} title="Asking to join">
+					<Words>
+						{request.name}. Approve only if that device shows the same code and the same
+						six words.
+					</Words>
+					<PairingCode code={request.code} words={checkWordsFor(request.publicKey)} />
+					<TaskButton
+						title="Approve"
+						look="primary"
+						job={() => approveDevice(request).then(refresh)}
+					/>
+					<TaskButton title="Deny" job={() => turnAway('deny', request).then(refresh)} />
+				</Section>
+			))}
+			{list && <Divider title="Approved" />}
+			{list?.devices.map((device) => (
+				<Row
+					key={device.id}
+					testID="device-row"
+					lead={<IconDisc name="smartphone" tone="quiet" />}
+					title={device.name}
+					detail={device.id === ownId ? 'This device' : undefined}
+					trail={
+						device.id !== ownId && (
+							<Button
+								title="Remove"
+								look="link"
+								onPress={() => attempt(remove(device).then(refresh))}
+							/>
+						)
+					}
+				/>
+			))}
+			<Section>
+				<Problem message={problem} />
+				<Hint>
+					To add a device, sign in on it with your passkey. Its request appears here.
+				</Hint>
+			</Section>
+		</Screen>
+	);
+}

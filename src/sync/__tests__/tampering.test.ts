@@ -1,0 +1,103 @@
+import { expect, test } from 'bun:test';
+
+import { anEntry } from '../../../testing/records';
+import { firstDevice, refusalOf, syncAll } from '../../../testing/sync-world';
+import { checkWordsFor, makeGrant, publicKeyOf } from '../account-key';
+import { randomBytes } from '../cipher';
+import { checkRecoveryWords } from '../recovery';
+
+// In these tests the server is the one that lies: they change its database.
+
+test('a swapped public key gives other check words on the approving device', async () => {
+	const first = await firstDevice();
+	const { candidate } = await first.newcomer();
+	const shown = async () =>
+		checkWordsFor((await first.call('listDevices', {})).requests[0].publicKey);
+	expect(await shown()).toEqual(candidate.checkWords);
+	first.server.db.updateDevice(candidate.session.deviceId, {
+		publicKey: publicKeyOf(randomBytes()),
+	});
+	expect(await shown()).not.toEqual(candidate.checkWords);
+	expect(candidate.checkWords).toHaveLength(6);
+});
+
+test('a swapped account key is refused by the new device', async () => {
+	const first = await firstDevice();
+	const { candidate } = await first.newcomer();
+	const [{ id, publicKey }] = (await first.call('listDevices', {})).requests;
+	first.server.db.updateDevice(id, {
+		approved: true,
+		grant: await makeGrant(randomBytes(), publicKey),
+	});
+	expect(await refusalOf(candidate.readApproval())).toContain('does not belong to your passkey');
+});
+
+test.each([
+	[
+		'an altered blob',
+		(blob) => ({
+			...blob,
+			ciphertext: (blob.ciphertext[0] === 'A' ? 'B' : 'A') + blob.ciphertext.slice(1),
+		}),
+	],
+	['a forged tombstone', (blob) => ({ ...blob, deleted: true })],
+	[
+		'an empty tombstone',
+		(blob) => ({ ...blob, deleted: true, ciphertext: '', updatedAt: blob.updatedAt + 1 }),
+	],
+	['an old version with a new stamp', (blob) => ({ ...blob, updatedAt: blob.updatedAt + 1 })],
+	['a blob under another id', (blob) => ({ ...blob, id: 'x'.repeat(43) })],
+	['a malformed blob', (blob) => ({ ...blob, updatedAt: -1 })],
+])('%s is set aside, harms nothing and blocks nothing', async (_name, tamper) => {
+	const a = await firstDevice();
+	const b = await a.sibling();
+	await a.save(anEntry({ label: 'Kept' }));
+	await syncAll(a, b);
+	const { accountId } = a.identity;
+	a.server.db.putBlob(accountId, tamper((await a.call('pull', { cursor: 0 })).blobs[0]), 2, 1);
+	a.server.db.advanceAccount(accountId, 2, 0);
+	await a.save(anEntry({ label: 'Later' }));
+	await syncAll(a, b);
+	expect((await b.entries()).map(({ label }) => label)).toEqual(['Later', 'Kept']);
+	expect(b.ledger.head.sync.setAside).toHaveLength(1);
+});
+
+test.each([
+	['a negative amount', { plannedMinor: -1 }],
+	['an amount past the limit', { plannedMinor: 1e15 }],
+	['a day that does not exist', { day: '2027-02-30' }],
+	['a field from a newer version', { mood: 'proud' }],
+])(
+	'a well-sealed record with %s is set aside, and tried again after an update',
+	async (_name, fields) => {
+		const a = await firstDevice();
+		await a.call('push', { blobs: [await a.sealer.seal(anEntry(fields))] });
+		const cursors = [];
+		a.server.network = (deliver, _call, { body }) => (
+			cursors.push(JSON.parse(body).cursor),
+			deliver()
+		);
+		await syncAll(a);
+		a.appVersion = '2';
+		await syncAll(a);
+		expect([await a.entries(), a.ledger.head.sync.setAside.length, cursors]).toEqual([
+			[],
+			1,
+			[0, 1, 0, 1],
+		]);
+	}
+);
+
+test('recovery words are read as people write them, and a slip is named', async () => {
+	const { words } = await firstDevice();
+	const numbered = words
+		.map((word, index) => `${index + 1}. ${word.toUpperCase()},`)
+		.join('\r\n');
+	expect(checkRecoveryWords(numbered)).toEqual({
+		ok: true,
+		value: checkRecoveryWords(words.join(' ')).value,
+	});
+	expect(checkRecoveryWords(words.slice(1).join(' ')).message).toContain('There are 11');
+	expect(checkRecoveryWords(['zzz', ...words.slice(1)].join(' ')).message).toContain('“zzz”');
+	expect(checkRecoveryWords('abandon '.repeat(12)).message).toContain('out of order');
+});
