@@ -33,6 +33,11 @@
 				overflow: clip !important;
 			}
 		</style>
+		<script>
+			// The first use of each takes some 30 ms. Here, that overlaps loading the app's code.
+			Intl.DateTimeFormat().format();
+			localStorage.getItem('');
+		</script>
 	</head>
 	<body>
 		<noscript>Savings Tracker needs JavaScript.</noscript>

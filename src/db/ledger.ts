@@ -13,7 +13,7 @@ const TAIL_LIMIT = 1500;
 export interface Peers {
 	/** Runs `job` while no other copy does, telling it the newest revision that any has written. */
 	exclusively<T>(job: (newestRevision: number) => Promise<T>): Promise<T>;
-	wrote(revision: number): Promise<void>;
+	wrote(revision: number): void;
 	/** Waits a moment for another copy's write to arrive. Rejects after too many attempts. */
 	pause(attempt: number): Promise<void>;
 	onWrite(listener: () => void): void;
@@ -54,7 +54,9 @@ export class Ledger {
 		ledger.head = await readHead(options.store);
 		if (ledger.head.erasing) await ledger.write(async () => {});
 		// A failure here changes nothing, and comes up again at the next write.
-		options.peers?.onWrite(() => void ledger.write(async () => {}).catch(() => {}));
+		options.peers?.onWrite(
+			() => void ledger.inTurn(() => ledger.followPeers()).catch(() => {})
+		);
 		return ledger;
 	}
 
@@ -125,6 +127,11 @@ export class Ledger {
 		);
 	}
 
+	private async followPeers(): Promise<void> {
+		const stored = await readHead(this.options.store);
+		if (stored.revision > this.head.revision) this.show(stored);
+	}
+
 	private async adoptStoredHead(peers: Peers, newestRevision: number): Promise<void> {
 		let stored = await readHead(this.options.store);
 		for (let attempt = 0; stored.revision < newestRevision; attempt += 1) {
@@ -138,9 +145,8 @@ export class Ledger {
 		const next = { ...head, revision: this.head.revision + 1 };
 		await writeHead(this.options.store, next);
 		this.loadedHistory()?.replay(added);
-		const announced = this.options.peers?.wrote(next.revision);
+		this.options.peers?.wrote(next.revision);
 		this.show(next);
-		await announced;
 	}
 
 	private show(head: Head): void {

@@ -2,7 +2,7 @@ import { packRow, type Row, unpackRows } from './rows';
 import { KEY_PREFIX, type KeyValueStore, readValue, Unreadable, writeValue } from './storage';
 
 /** Row n of the log is in page ⌊n / PAGE_ROWS⌋. A page is about 70 KB. */
-export const PAGE_ROWS = 500;
+const PAGE_ROWS = 500;
 
 function pageKey(index: number): string {
 	return `${KEY_PREFIX}page/${index}`;

@@ -8,8 +8,8 @@ const SUGGESTIONS = 5;
 /** A skip this many days old counts half as much as one from today. */
 const HALF_LIFE_DAYS = 14;
 
-/** The skips most worth repeating, by frequency and recency: the latest of each label. */
-export function usualSkips(recent: readonly Entry[], today: Day): Entry[] {
+/** The latest skip of each label, those most worth repeating first: by frequency and recency. */
+export function rankSkips(recent: readonly Entry[], today: Day): Entry[] {
 	const habits = new Map<string, { latest: Entry; weight: number }>();
 	for (const entry of recent.slice(0, RECENT_FLOOR)) {
 		if (entry.actualMinor > 0 || entry.source === 'recurring') continue;
@@ -20,20 +20,23 @@ export function usualSkips(recent: readonly Entry[], today: Day): Entry[] {
 	}
 	return [...habits.values()]
 		.sort((a, b) => b.weight - a.weight)
-		.slice(0, USUAL_SKIPS)
+
 		.map(({ latest }) => latest);
 }
 
-/** `next`, with each skip that is already on show left in its place. */
-export function keepPlaces(shown: readonly Entry[], next: readonly Entry[]): Entry[] {
-	const fresh = new Map(next.map((entry) => [foldLabel(entry.label), entry]));
+/** The skips to offer. One on show keeps its place whatever its rank, for as long as it exists. */
+export function usualSkips(ranked: readonly Entry[], shown: readonly Entry[] = []): Entry[] {
+	const fresh = new Map(ranked.map((entry) => [foldLabel(entry.label), entry]));
 	const places = shown.map(({ label }) => {
 		const entry = fresh.get(foldLabel(label));
 		fresh.delete(foldLabel(label));
 		return entry;
 	});
 	const newcomers = [...fresh.values()];
-	return [...places.flatMap((entry) => entry ?? newcomers.shift() ?? []), ...newcomers];
+	return [...places.flatMap((entry) => entry ?? newcomers.shift() ?? []), ...newcomers].slice(
+		0,
+		USUAL_SKIPS
+	);
 }
 
 /** The latest entry of each earlier label that has a word starting with what was typed. */

@@ -1,6 +1,6 @@
 import { accepted, type Checked, refused } from './checked';
 
-export const LABEL_LIMIT = 60;
+const LABEL_LIMIT = 60;
 
 const INVISIBLE = /[\p{Cf}\s]/gu;
 

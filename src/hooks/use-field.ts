@@ -4,7 +4,7 @@ import type { Checked } from '@/domain/checked';
 import { checkLabel } from '@/domain/label';
 import { announce } from '@/services/feedback';
 
-export interface Focusable {
+interface Focusable {
 	focus(): void;
 }
 

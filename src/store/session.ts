@@ -8,6 +8,7 @@ import type { Candidate, Identity } from '@/sync/enrolment';
 import { progressOf } from '@/sync/progress';
 
 import { useBook } from './book';
+import { noteLostSession } from './sync-progress';
 
 interface SessionState {
 	/** Undefined until the secure store has been read. */
@@ -41,7 +42,7 @@ export async function storeIdentity(identity: Identity): Promise<void> {
 }
 
 /** A key can outlive its data (an iOS reinstall) and data its key (a restored backup). Signed in takes both. */
-export function isSignedIn(
+function isSignedIn(
 	identity: Identity | null | undefined,
 	sync: unknown
 ): identity is Identity & { token: string } {
@@ -67,6 +68,7 @@ export async function currentSession(): Promise<{ identity: Identity; call: Call
 			(await loadIdentity())?.token === identity.token
 		) {
 			await storeIdentity({ ...identity, token: null });
+			await noteLostSession();
 		}
 		throw error;
 	};

@@ -11,3 +11,8 @@ export function updateProgress(
 		return progress ? { sync: { ...progress, ...update(progress) } } : {};
 	});
 }
+
+/** Has Home ask for sign-in, unless the user signed out or has already seen the prompt. */
+export function noteLostSession(): Promise<void> {
+	return updateProgress(({ session }) => (session === 'open' ? { session: 'lost' } : {}));
+}

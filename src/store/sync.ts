@@ -14,7 +14,7 @@ import { Sealer } from '@/sync/sealing';
 
 import { ledger, useBook } from './book';
 import { currentSession, loadIdentity, useSession } from './session';
-import { updateProgress } from './sync-progress';
+import { noteLostSession, updateProgress } from './sync-progress';
 
 /** Lets a save be drawn first, and gathers quick changes into one round. */
 const AFTER_CHANGE_MS = 400;
@@ -31,8 +31,7 @@ async function syncOnce(): Promise<void> {
 	if (!progress) return;
 	const session = await currentSession();
 	if (!session) {
-		if (progress.session === 'open')
-			await updateProgress((latest) => (latest === progress ? { session: 'lost' } : {}));
+		if (progress.session === 'open') await noteLostSession();
 		return;
 	}
 	const { identity, call } = session;

@@ -5,9 +5,9 @@ import { suggestLabels } from '@/domain/habits';
 import { toMills } from '@/domain/money/amounts';
 import { writeMoney } from '@/domain/money/format';
 import type { Entry } from '@/domain/records';
-import { useEntries } from '@/hooks/use-entries';
 import type { Field } from '@/hooks/use-field';
 import { useBook } from '@/store/book';
+import { loadedEntries } from '@/store/history';
 
 import { TextField } from '../form/text-field';
 import { Chip } from '../ui/chip';
@@ -20,8 +20,9 @@ function Suggestions({
 	onPick: (earlier: Entry) => void;
 }): ReactNode {
 	const notation = useBook((book) => book.notation);
-	const recent = useBook((book) => book.digest.recent);
-	const matches = suggestLabels(useEntries() ?? recent, typed);
+	// Read once: following the history would search it again in the middle of a save.
+	const [earlierEntries] = useState(() => loadedEntries() ?? useBook.getState().digest.recent);
+	const matches = suggestLabels(earlierEntries, typed);
 	if (matches.length === 0) return null;
 	return (
 		<ScrollView

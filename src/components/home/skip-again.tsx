@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 
 import { diffOf } from '@/domain/entries';
-import { keepPlaces, usualSkips } from '@/domain/habits';
+import { rankSkips, usualSkips } from '@/domain/habits';
 import { foldLabel } from '@/domain/label';
 import { writeMoney } from '@/domain/money/format';
 import type { Entry } from '@/domain/records';
@@ -20,11 +20,14 @@ const DOUBLE_TAP_MS = 600;
 function useSteadySkips(): Entry[] {
 	const recent = useBook((book) => book.digest.recent);
 	const today = useClock((clock) => clock.today);
-	const [shown, setShown] = useState(() => ({ recent, skips: usualSkips(recent, today) }));
+	const [shown, setShown] = useState(() => ({
+		recent,
+		skips: usualSkips(rankSkips(recent, today)),
+	}));
 	if (shown.recent !== recent)
-		setShown({ recent, skips: keepPlaces(shown.skips, usualSkips(recent, today)) });
+		setShown({ recent, skips: usualSkips(rankSkips(recent, today), shown.skips) });
 	useEffect(
-		() => onForeground(() => setShown({ recent, skips: usualSkips(recent, today) })),
+		() => onForeground(() => setShown({ recent, skips: usualSkips(rankSkips(recent, today)) })),
 		[recent, today]
 	);
 	return shown.skips;

@@ -40,6 +40,8 @@ function Note(): ReactNode {
 				</View>
 				{notice.undo && (
 					<Tap
+						// Otherwise the toast takes a thumb that slips by two points for a swipe.
+						cancelable={false}
 						className="justify-center rounded-xl bg-sand px-4"
 						onPress={() => undoNotice(notice)}
 					>

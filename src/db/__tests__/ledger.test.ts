@@ -127,7 +127,7 @@ describe('two tabs', () => {
 		let [newest, turn] = [0, Promise.resolve()];
 		return {
 			exclusively: (job) => (turn = turn.then(() => job(newest))),
-			wrote: async (revision) => void (newest = revision),
+			wrote: (revision) => void (newest = revision),
 			pause: async () => onPause(),
 			onWrite: () => {},
 		};

@@ -3,7 +3,7 @@ import { describe, expect, test } from 'bun:test';
 import { anEntry } from '../../../testing/records';
 import { checkDay, weekOf } from '../calendar';
 import { diffOf, newestFirst } from '../entries';
-import { keepPlaces, suggestLabels, usualSkips } from '../habits';
+import { rankSkips, suggestLabels, usualSkips } from '../habits';
 import { checkLabel } from '../label';
 import { freeEntries, groupByWeek } from '../weeks';
 import { dayAt, instantAt } from '../zoned-time';
@@ -105,7 +105,7 @@ describe('habits', () => {
 			...skips('Bought', '2027-01-06', 5, { actualMinor: 1 }),
 			...skips('Gym', '2027-01-06', 5, { source: 'recurring' }),
 		].sort(newestFirst);
-		expect(labels(usualSkips(recent, '2027-01-06'))).toEqual([
+		expect(labels(usualSkips(rankSkips(recent, '2027-01-06')))).toEqual([
 			'Often',
 			'Twice',
 			'Once',
@@ -113,8 +113,9 @@ describe('habits', () => {
 		]);
 	});
 	test('chips keep their places, and a newcomer takes the one that was freed', () => {
-		const [a, b, c, d] = ['a', 'b', 'c', 'd'].map((label) => anEntry({ label }));
-		expect(labels(keepPlaces([a, b, c], [d, c, a]))).toEqual(['a', 'd', 'c']);
+		const [a, b, c, d, e] = ['a', 'b', 'c', 'd', 'e'].map((label) => anEntry({ label }));
+		expect(labels(usualSkips([d, c, a], [a, b, c]))).toEqual(['a', 'd', 'c']);
+		expect(labels(usualSkips([e, d, c, b, a], [a, b, c, d]))).toEqual(['a', 'b', 'c', 'd']);
 	});
 	test('suggestions match word starts, ignore case and accents, and offer the latest amount', () => {
 		const entries = [
