@@ -32,11 +32,12 @@ export default {
 			backgroundColor: GROUND,
 		},
 		permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
-		// The system photo picker needs no storage permission, and nothing draws over other apps.
+		// Libraries declare these for features that the app does not use.
 		blockedPermissions: [
 			'android.permission.READ_EXTERNAL_STORAGE',
 			'android.permission.WRITE_EXTERNAL_STORAGE',
 			'android.permission.SYSTEM_ALERT_WINDOW',
+			'android.permission.ACCESS_WIFI_STATE',
 		],
 	},
 	web: { output: 'single', favicon: './assets/favicon.png' },

@@ -22,7 +22,7 @@ export class App {
 	async open({ records = [], device = {}, storage, fresh = false, at = NOW, path = '/' } = {}) {
 		if (at) await this.page.clock.install({ time: new Date(at) });
 		if (!fresh) {
-			await this.page.goto('/metadata.json');
+			await this.page.goto('/health');
 			const values = storage ?? (await storageWith(records, device));
 			await this.page.evaluate((all) => {
 				for (const [key, value] of Object.entries(all)) localStorage.setItem(key, value);
