@@ -46,6 +46,19 @@ test('an entry can be logged by keyboard alone, and focus comes back', async ({ 
 	await expect(app.button('Log')).toBeFocused();
 });
 
+test('once an amount was spent, the button under the thumb saves the Diff on show', async ({
+	app,
+}) => {
+	await app.open();
+	await app.tap('Log');
+	await app.fill({ Label: 'Shoes', Planned: '90' });
+	await expect(app.button('Done')).toHaveCount(0);
+	await app.fill({ Actual: '40' });
+	await expect(app.button("Didn't buy")).toBeVisible();
+	await app.finish('Done');
+	await expect(app.week).toHaveText('50.00');
+});
+
 test('bad input is named beside its field, and kept', async ({ app }) => {
 	await app.open();
 	await app.tap('Log');

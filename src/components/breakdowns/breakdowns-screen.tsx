@@ -71,7 +71,7 @@ export default function BreakdownsScreen(): ReactNode {
 		<PlusScreen
 			title="Breakdowns"
 			icon="bar-chart-2"
-			purpose="Log a few entries, and see what you kept by category and month by month."
+			purpose="Charts of what you have kept, by category and month by month, from your first entry on."
 			empty={empty}
 		>
 			<Divider title="By category, all time" />

@@ -27,18 +27,32 @@ interface Props {
 	plannedMinor: number | undefined;
 	actual: Field<number>;
 	decimals: Decimals;
-	onDidntBuy?: () => void;
+	onDidntBuy: () => void;
+	onSave: () => void;
 }
 
-/** The Diff as it is typed, beside "Didn't buy". With Actual empty, it shows what that would keep. */
-export function DiffFooter({ plannedMinor, actual, decimals, onDidntBuy }: Props): ReactNode {
-	const untyped = actual.text.trim() === '' && onDidntBuy !== undefined;
-	const actualMinor = actual.checked.ok ? actual.checked.value : untyped ? 0 : undefined;
+/**
+ * The Diff as it is typed, beside the button that saves exactly that. This is "Didn't buy" until
+ * something was spent; then it must not be, or a hurried thumb would drop the amount just typed.
+ */
+export function DiffFooter({
+	plannedMinor,
+	actual,
+	decimals,
+	onDidntBuy,
+	onSave,
+}: Props): ReactNode {
+	const actualMinor = actual.checked.ok
+		? actual.checked.value
+		: actual.text.trim() === ''
+			? 0
+			: undefined;
 	const known = plannedMinor !== undefined && actualMinor !== undefined;
+	const spent = actualMinor !== 0;
 	return (
-		<View className="flex-row flex-wrap items-center gap-x-4 gap-y-1">
-			<View accessible className="min-w-24">
-				<Words variant="caps" tone="quiet" maxFontSizeMultiplier={1.3}>
+		<View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+			<View accessible className="min-w-20">
+				<Words variant="caps" tone="quiet" capped>
 					The Diff
 				</Words>
 				{known ? (
@@ -48,14 +62,23 @@ export function DiffFooter({ plannedMinor, actual, decimals, onDidntBuy }: Props
 						size={22}
 					/>
 				) : (
-					<Words testID="live-diff" variant="heading" tone="quiet">
+					<Words testID="live-diff" variant="heading" tone="quiet" capped>
 						…
 					</Words>
 				)}
 			</View>
-			{onDidntBuy && (
-				<Button title="Didn't buy" look="primary" className="grow" onPress={onDidntBuy} />
-			)}
+			<View className="grow flex-row gap-2">
+				<Button
+					title="Didn't buy"
+					look={spent ? 'secondary' : 'primary'}
+					capped={spent}
+					className={spent ? '' : 'grow'}
+					onPress={onDidntBuy}
+				/>
+				{spent && (
+					<Button title="Done" look="primary" capped className="grow" onPress={onSave} />
+				)}
+			</View>
 		</View>
 	);
 }

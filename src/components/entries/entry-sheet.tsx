@@ -1,10 +1,11 @@
 import { type ReactNode, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { checkDay } from '@/domain/calendar';
 import { carryFiling, filingOf } from '@/domain/filing';
 import type { Entry } from '@/domain/records';
 import { collect, useField } from '@/hooks/use-field';
+import { useTextScale } from '@/hooks/use-text-scale';
 import { useBook } from '@/store/book';
 import { useClock } from '@/store/clock';
 import { editEntry, logEntry } from '@/store/entries';
@@ -25,7 +26,7 @@ const HALF_WIDTH_CHARACTERS = 7;
 /** Logs a new entry, or edits `entry`. */
 export default function EntrySheet({ entry }: { entry?: Entry }): ReactNode {
 	const today = useClock((clock) => clock.today);
-	const { fontScale } = useWindowDimensions();
+	const textScale = useTextScale();
 	const saving = useSaving();
 	const {
 		label,
@@ -67,7 +68,7 @@ export default function EntrySheet({ entry }: { entry?: Entry }): ReactNode {
 	};
 
 	const longest = Math.max(planned.text.length, actual.text.length);
-	const stacked = longest * fontScale > HALF_WIDTH_CHARACTERS;
+	const stacked = longest * textScale > HALF_WIDTH_CHARACTERS;
 	return (
 		<FormSheet
 			title={entry ? 'Edit entry' : 'New entry'}
@@ -80,6 +81,7 @@ export default function EntrySheet({ entry }: { entry?: Entry }): ReactNode {
 					actual={actual}
 					decimals={decimals}
 					onDidntBuy={didntBuy}
+					onSave={save}
 				/>
 			}
 		>

@@ -52,7 +52,7 @@ export function AmountInput({ className, ...props }: Props): ReactNode {
 				}}
 				inputMode="decimal"
 				autoCorrect={false}
-				className={`min-h-14 font-bold ${field.text.length > 14 ? 'text-base' : 'text-2xl'}`}
+				className={`min-h-14 font-bold ${field.text.length > 14 ? 'text-[1rem]' : 'text-[1.5rem]'}`}
 				maxFontSizeMultiplier={field.text.length > 9 ? 1.2 : 2}
 				onFocus={() => target?.take(insert)}
 				onSelectionChange={({ nativeEvent }) => {

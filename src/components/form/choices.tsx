@@ -20,7 +20,11 @@ interface Props<V extends string> {
 /** Radio buttons: side by side, or one a line where they have details. */
 export function Choices<V extends string>({ name, options, value, onChange }: Props<V>): ReactNode {
 	return (
-		<View role="radiogroup" aria-label={name} className="grow flex-row flex-wrap gap-2">
+		<View
+			role="radiogroup"
+			aria-label={name}
+			className="max-w-full grow flex-row flex-wrap gap-2"
+		>
 			{options.map((option) => {
 				const chosen = option.value === value;
 				const tone = chosen ? 'page' : 'body';

@@ -50,7 +50,7 @@ export function OperatorRow(): ReactNode {
 					className="flex-1 items-center justify-center rounded-xl bg-sand"
 					onPress={() => target?.type(sign)}
 				>
-					<Words variant="heading" maxFontSizeMultiplier={1.3}>
+					<Words variant="heading" capped>
 						{sign}
 					</Words>
 				</Tap>

@@ -14,7 +14,7 @@ export interface InputProps extends TextInputProps {
 	onReturn?: () => void;
 }
 
-/** The bare input, for fields that draw their own frame. */
+/** The bare input. Give it a size without a line height, which on iOS pushes the text off centre. */
 export function Input({ name, field, onReturn, className = '', ...props }: InputProps): ReactNode {
 	const { attach, text, setText, error } = field;
 	return (
@@ -41,7 +41,7 @@ export function Input({ name, field, onReturn, className = '', ...props }: Input
 export function TextField({ children, ...props }: InputProps): ReactNode {
 	return (
 		<FieldFrame name={props.name} error={props.field.error}>
-			<Input className="font-regular text-base" {...props} />
+			<Input className="font-regular text-[1rem]" {...props} />
 			{children}
 		</FieldFrame>
 	);

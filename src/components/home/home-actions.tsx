@@ -40,11 +40,13 @@ export function HomeActions(): ReactNode {
 			<View className="flex-row gap-2">
 				<Button
 					title="Plan"
+					capped
 					className="grow"
 					onPress={() => openSheet(<WaitingSheet kind="plan" />)}
 				/>
 				<Button
 					title="Not sure yet"
+					capped
 					className="shrink grow"
 					onPress={() => openSheet(<WaitingSheet kind="parked" />)}
 				/>

@@ -53,7 +53,7 @@ function SkipChip({ skip }: { skip: Entry }): ReactNode {
 			tone="kept"
 			label={skip.label}
 			detail={amount}
-			className={amount.length > 13 ? 'w-full' : 'w-2/5 grow'}
+			inGrid
 			onPress={log}
 		/>
 	);

@@ -28,7 +28,7 @@ export function WaitingChips(): ReactNode {
 					tone="waiting"
 					label={item.label}
 					detail={countdownWords(item.dueAt, now)}
-					className="w-2/5 grow"
+					inGrid
 					onPress={() => openSheet(<AnswerSheet item={item} />)}
 				/>
 			))}

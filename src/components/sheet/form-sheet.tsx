@@ -44,11 +44,13 @@ export function FormSheet({
 	return (
 		<Sheet title={title} edited={edited}>
 			<OperatorTarget value={aim}>
-				<View className="flex-row flex-wrap items-center justify-between border-b border-rule px-2 pb-1">
-					<Button title="Cancel" look="quiet" onPress={closeSheet} />
-					<Heading variant="strong">{title}</Heading>
+				<View className="flex-row items-center justify-between border-b border-rule px-2 pb-1">
+					<Button title="Cancel" look="quiet" capped onPress={closeSheet} />
+					<Heading variant="strong" capped className="shrink text-center">
+						{title}
+					</Heading>
 					<View className="min-w-20 items-end">
-						{onSave && <Button title="Save" look="link" onPress={onSave} />}
+						{onSave && <Button title="Save" look="link" capped onPress={onSave} />}
 					</View>
 				</View>
 				<AboveKeyboard

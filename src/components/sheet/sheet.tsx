@@ -35,7 +35,7 @@ function Grip(): ReactNode {
 }
 
 function Paper(): ReactNode {
-	return <View className="absolute inset-0 rounded-t-3xl bg-page" />;
+	return <View pointerEvents="none" className="absolute inset-0 rounded-t-3xl bg-page" />;
 }
 
 interface Props {

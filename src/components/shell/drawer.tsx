@@ -74,7 +74,11 @@ export default function Drawer({ due, onClose }: { due: number; onClose: () => v
 								{PLACES.map(({ title, icon, href }) => (
 									<Tap
 										key={title}
-										aria-label={title}
+										aria-label={
+											href === '/waiting' && due > 0
+												? `${title} ${due} due`
+												: title
+										}
 										className="flex-row items-center gap-4 border-t border-sand px-5 py-3.5"
 										onPress={() => visit(href)}
 									>

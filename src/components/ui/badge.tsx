@@ -23,7 +23,7 @@ export function Badge({
 			pointerEvents="none"
 			className={`min-w-5 items-center rounded-full bg-waiting px-1.5 ${className}`}
 		>
-			<Words variant="small" tone="page" maxFontSizeMultiplier={1.3}>
+			<Words variant="small" tone="page" capped>
 				{count}
 			</Words>
 		</View>

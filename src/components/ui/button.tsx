@@ -18,7 +18,7 @@ export function Tap({ className = '', ...props }: PressableProps): ReactNode {
 }
 
 const LOOKS = {
-	primary: { box: 'min-h-14 rounded-2xl bg-action px-5', tone: 'page', variant: 'heading' },
+	primary: { box: 'min-h-14 rounded-2xl bg-action px-3', tone: 'page', variant: 'heading' },
 	secondary: { box: 'min-h-12 rounded-xl bg-sand px-3', tone: 'body', variant: 'medium' },
 	link: { box: 'px-3', tone: 'action', variant: 'strong' },
 	quiet: { box: 'px-3', tone: 'quiet', variant: 'body' },
@@ -29,6 +29,8 @@ interface Props extends Omit<PressableProps, 'children'> {
 	look?: keyof typeof LOOKS;
 	icon?: IconName;
 	busy?: boolean;
+	/** Caps the growth of its text, for a button that shares a fixed bar with others. */
+	capped?: boolean;
 }
 
 export function Button({
@@ -36,6 +38,7 @@ export function Button({
 	look = 'secondary',
 	icon,
 	busy,
+	capped,
 	className = '',
 	...props
 }: Props): ReactNode {
@@ -52,7 +55,7 @@ export function Button({
 			) : (
 				icon && <Icon name={icon} tone={tone} />
 			)}
-			<Words variant={variant} tone={tone} className="shrink text-center">
+			<Words variant={variant} tone={tone} capped={capped} className="shrink text-center">
 				{title}
 			</Words>
 		</Tap>

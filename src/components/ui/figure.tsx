@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { Text, useWindowDimensions } from 'react-native';
+import { Text } from 'react-native';
 
 import type { Mills } from '@/domain/money/amounts';
 import { writeFigure, writeMoney } from '@/domain/money/format';
 import { useColumnWidth } from '@/hooks/use-column-width';
+import { useTextScale } from '@/hooks/use-text-scale';
 import { useBook } from '@/store/book';
 
 import { Words } from './words';
@@ -33,9 +34,9 @@ export function Figure({
 }: Props): ReactNode {
 	const notation = useBook((book) => book.notation);
 	const column = useColumnWidth();
-	const { fontScale } = useWindowDimensions();
+	const textScale = useTextScale();
 	const fitting = (width ?? column) / (writeMoney(amount, notation).length * DIGIT_WIDTH);
-	const fontSize = Math.min(size * (scales ? fontScale : 1), fitting);
+	const fontSize = Math.min(size * (scales ? textScale : 1), fitting);
 	const symbol = { fontSize: fontSize * (fontSize > 28 ? 0.6 : 1) };
 	return (
 		<Words

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useTextScale } from '@/hooks/use-text-scale';
+
 import { Tap } from './button';
 import { Hint, Words } from './words';
 
@@ -45,6 +47,8 @@ export function Row({
 	onPress,
 	testID,
 }: Props): ReactNode {
+	// With less room than this, the figure goes below the title instead of squeezing it.
+	const minWidth = 96 * Math.min(useTextScale(), 1.5);
 	const Frame = onPress ? Tap : View;
 	return (
 		<Frame
@@ -55,7 +59,7 @@ export function Row({
 			{lead}
 			<View className="flex-1">
 				<Spread>
-					<Words variant="medium" className="min-w-24 flex-1">
+					<Words variant="medium" className="flex-1" style={{ minWidth }}>
 						{title}
 					</Words>
 					{value}

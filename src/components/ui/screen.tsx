@@ -46,7 +46,7 @@ export function Screen({ title, children, scrolls = true, actions }: Props): Rea
 		<View className="flex-1 bg-page" style={{ paddingTop: top }}>
 			<View className="flex-row items-center gap-1 border-b border-rule py-2 pl-2 pr-5">
 				<IconButton name="Back" icon="chevron-left" onPress={goBack} />
-				<Heading level={1} variant="title" className="flex-1" maxFontSizeMultiplier={1.5}>
+				<Heading level={1} variant="title" className="min-w-0 flex-1" capped>
 					{title}
 				</Heading>
 			</View>

@@ -42,6 +42,7 @@ export default function AnswerSheet({ item }: { item: Waiting }): ReactNode {
 			actual={actual}
 			decimals={decimals}
 			onDidntBuy={skip}
+			onSave={save}
 		/>
 	) : (
 		<>

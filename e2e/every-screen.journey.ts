@@ -1,0 +1,182 @@
+import AxeBuilder from '@axe-core/playwright';
+
+import { sampleRecords } from '../scripts/sample-data';
+import { addAuthenticator } from '../scripts/virtual-authenticator';
+import { aCategory, aGoal, anEntry, aParkedItem, aPlan, aRule, PLUS } from '../testing/records';
+import { expect, NOW, test } from './support/app';
+import { askToJoin } from './support/devices';
+
+const LARGEST = 99_999_999_999_900;
+const LONGEST = 'Wednesday-morning-wholemeal-sourdough and a very warm mocha!';
+const bike = aGoal({ name: LONGEST, targetMinor: LARGEST });
+
+const EVERYDAY = [
+	...sampleRecords({ entries: 600, plus: true, now: Date.parse(NOW) }),
+	aPlan(),
+	aParkedItem({ nextAskAt: 1 }),
+	aRule({ startDate: '2027-01-01' }),
+	aGoal({ name: 'Challenge', type: 'week52Big', targetMinor: 137800 }),
+];
+const EXTREME = [
+	bike,
+	aCategory({ name: LONGEST }),
+	aPlan({ label: LONGEST, plannedMinor: LARGEST }),
+	aParkedItem({ label: LONGEST, amountMinor: LARGEST, nextAskAt: 1 }),
+	aRule({ label: LONGEST, amountMinor: LARGEST, startDate: '2027-01-01' }),
+	anEntry({ label: LONGEST, plannedMinor: LARGEST, goalId: bike.id, day: '2026-12-31' }),
+	anEntry({ label: LONGEST, plannedMinor: LARGEST }),
+	anEntry({ plannedMinor: LARGEST, actualMinor: LARGEST - 1 }),
+];
+
+const SETUPS = {
+	'empty at 320': { width: 320, records: [], device: {} },
+	'empty with Plus at 390': { width: 390, records: [], device: PLUS },
+	'full at 390': { width: 390, records: EVERYDAY, device: PLUS },
+	'lapsed at 320': { width: 320, records: EVERYDAY, device: { plusSeen: true } },
+	'largest amounts at 320': { width: 320, records: EXTREME, device: PLUS },
+	'double text at 320': { width: 320, records: EVERYDAY, device: PLUS, textScale: 2 },
+};
+
+/** Text that is cut off or leaves the screen, and controls too small for a thumb. */
+function layoutFaults() {
+	const faults = [];
+	for (const element of document.querySelectorAll(
+		'[dir=auto], button, input, select, [role=radio]'
+	)) {
+		if (!element.checkVisibility() || element.closest('[inert], [data-testid=suggestion]'))
+			continue;
+		const { left, right, width, height } = element.getBoundingClientRect();
+		const name = (element.ariaLabel ?? element.textContent).slice(0, 30);
+		const meantToCut =
+			getComputedStyle(element).textOverflow === 'ellipsis' ||
+			element.matches('input, select');
+		if (left < -1 || right > innerWidth + 1) faults.push(`off screen: ${name}`);
+		if (!meantToCut && element.scrollWidth > element.clientWidth + 2 && element.clientWidth > 0)
+			faults.push(`cut off: ${name}`);
+		// A switch's words, beside it, are its target.
+		if (
+			element.matches('button, input:not([role=switch]), select, [role=radio]') &&
+			Math.min(width, height) < 43.5
+		)
+			faults.push(`small: ${name}`);
+	}
+	return faults;
+}
+
+/** Checks what is on screen, and leaves a picture of it in the test's output folder. */
+function inspector(info) {
+	let count = 0;
+	return async ({ page }, name) => {
+		await page.waitForTimeout(350);
+		await page.screenshot({
+			path: info.outputPath(`${String(++count).padStart(2, '0')} ${name}.png`),
+		});
+		const { violations } = await new AxeBuilder({ page }).analyze();
+		expect
+			.soft(
+				violations.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 140)}`),
+				name
+			)
+			.toEqual([]);
+		expect.soft(await page.evaluate(layoutFaults), name).toEqual([]);
+	};
+}
+
+const SCREENS = {
+	Waiting: [],
+	History: [],
+	'Recap & milestones': [],
+	'Year in review': [],
+	Goals: ['goal-row'],
+	Breakdowns: [],
+	Categories: ['category-row'],
+	Recurring: ['rule-row'],
+	Settings: [],
+};
+
+for (const [name, { width, textScale = 1, ...data }] of Object.entries(SETUPS)) {
+	test(`every screen is accessible and whole: ${name}`, async ({ app, page }, info) => {
+		test.slow();
+		const inspect = inspector(info);
+		const inspectSheet = async (opener, title) => {
+			await opener.click();
+			await expect(app.sheet).toBeVisible();
+			await inspect(app, title);
+			await app.finish('Cancel');
+		};
+		await page.setViewportSize({ width, height: width === 320 ? 640 : 844 });
+		const browser = await page.context().newCDPSession(page);
+		await browser.send('Page.setFontSizes', { fontSizes: { standard: 16 * textScale } });
+		await app.open(data);
+		await inspect(app, 'Home');
+		for (const title of ['Log', 'Plan', 'Not sure yet'])
+			await inspectSheet(app.button(title), title);
+		for (const chip of await page.getByTestId('waiting-chip').all())
+			await inspectSheet(chip, 'Answer');
+		if (data.records.length > 0) await inspectSheet(app.rows.first(), 'Edit');
+		await app.tap('Menu');
+		await inspect(app, 'Menu');
+		await app.tap('Close menu');
+		for (const [title, [editable]] of Object.entries(SCREENS)) {
+			await app.visit(title);
+			await inspect(app, title);
+			if (editable && data.device.plusActive && data.records.length > 0)
+				await inspectSheet(page.getByTestId(editable).first(), `${title} sheet`);
+			await app.tap('Back');
+		}
+	});
+}
+
+test('the guide, messages, the toast and the account screens are accessible and whole', async ({
+	app,
+	page,
+	browser,
+}, info) => {
+	test.slow();
+	const inspect = inspector(info);
+	await page.setViewportSize({ width: 320, height: 640 });
+	await app.open({ fresh: true, at: null });
+	for (const next of ['Next', 'Next', 'Start']) {
+		await inspect(app, 'Guide');
+		await app.tap(next);
+	}
+	await app.tap('Log');
+	await app.fill({ Planned: '1.005' });
+	await app.tap('Save');
+	await inspect(app, 'Messages');
+	await app.fill({ Label: LONGEST, Planned: '999,999,999,999' });
+	await inspect(app, 'Largest');
+	await app.finish("Didn't buy");
+	await inspect(app, 'Toast');
+	const [toast, totals, log] = await Promise.all(
+		[app.toast, app.allTime, app.button('Log')].map((part) => part.boundingBox())
+	);
+	expect([toast.y >= totals.y + totals.height, toast.y + toast.height <= log.y]).toEqual([
+		true,
+		true,
+	]);
+
+	const listPasskeys = await addAuthenticator(page);
+	await page.goto('/sign-in');
+	await inspect(app, 'Sign in');
+	await app.tap('Create passkey');
+	await expect(page.getByTestId('recovery-words')).toBeVisible();
+	await inspect(app, 'Recovery words');
+	await app.tap('I wrote them down');
+	await inspect(app, 'Signed in');
+	const other = await askToJoin(
+		await browser.newContext({ viewport: { width: 320, height: 640 } }),
+		{ passkeys: await listPasskeys() }
+	);
+	await inspect(other, 'Code');
+	await other.tap('Use recovery words');
+	await inspect(other, 'Recover');
+	await page.goto('/settings');
+	await app.button('Sign out').scrollIntoViewIfNeeded();
+	await inspect(app, 'Account');
+	await app.tap('Devices');
+	await expect(app.button('Approve')).toBeVisible();
+	await inspect(app, 'Devices');
+	await app.tap('Back', 'Delete all data');
+	await inspect(app, 'Question');
+});
