@@ -12,6 +12,7 @@ if (!existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== wanted) {
 	const { bun } = { ...dependencies, ...devDependencies };
 	const { status } = spawnSync(`npx --yes bun@${bun} install --frozen-lockfile`, {
 		shell: true,
+		env: { ...process.env, SAVINGS_SETUP: '1' },
 		stdio: 'inherit',
 	});
 	if (status !== 0) process.exit(status ?? 1);
