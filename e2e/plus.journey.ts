@@ -123,12 +123,18 @@ test('a goal keeps a large photo at 200 KB or less, and is reached by an entry',
 	await expect(app.toast).toContainText('Goal reached: Bike');
 });
 
-test('Delete all data asks first, and then starts afresh at Home', async ({ app }) => {
+test('Delete all data asks first, works offline, and then starts afresh at Home', async ({
+	app,
+	page,
+	context,
+}) => {
 	await app.open({ device: PLUS, records: [anEntry(), aCategory()] });
 	await app.visit('Settings');
 	await app.tap('Delete all data', 'Cancel', 'Back');
 	await expect(app.week).toHaveText('4.50');
 	await app.visit('Settings');
+	await page.waitForLoadState('networkidle');
+	await context.setOffline(true);
 	await app.tap('Delete all data', 'Delete', 'Next', 'Next', 'Start');
 	await expect(app.allTime).toHaveText('0.00');
 });

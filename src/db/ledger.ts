@@ -22,7 +22,7 @@ export interface Peers {
 export interface LedgerOptions {
 	store: KeyValueStore;
 	now: () => number;
-	/** Removes what lives outside the store (photos, keys, reminders) when all data is deleted. */
+	/** Removes what lives outside the store (photos, keys) when all data is deleted. */
 	eraseOutside: () => Promise<void>;
 	peers?: Peers;
 }

@@ -4,21 +4,26 @@ import { View } from 'react-native';
 import { Tap } from '../ui/button';
 import { Words } from '../ui/words';
 
-export interface Option<V extends string> {
+interface Option<V extends string> {
 	value: V;
 	label: string;
 	detail?: string;
 }
 
-interface Props<V extends string> {
+export interface ChoiceProps<V extends string> {
 	name: string;
 	options: readonly Option<V>[];
-	value: string;
+	value: V;
 	onChange: (value: V) => void;
 }
 
 /** Radio buttons: side by side, or one a line where they have details. */
-export function Choices<V extends string>({ name, options, value, onChange }: Props<V>): ReactNode {
+export function Choices<V extends string>({
+	name,
+	options,
+	value,
+	onChange,
+}: ChoiceProps<V>): ReactNode {
 	return (
 		<View
 			role="radiogroup"

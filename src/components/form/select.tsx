@@ -7,18 +7,16 @@ import { faces, palette } from '@/theme/tokens';
 import { Tap } from '../ui/button';
 import { Icon } from '../ui/icon';
 import { Words } from '../ui/words';
-import type { Option } from './choices';
+import type { ChoiceProps } from './choices';
 import { fieldBox, FieldFrame } from './field-frame';
 
-interface Props<V extends string> {
-	name: string;
-	options: readonly Option<V>[];
-	value: V;
-	onChange: (value: V) => void;
-}
-
 /** One of many, in the platform's picker. On iOS that is a tall wheel, so it opens on a tap. */
-export function Select<V extends string>({ name, options, value, onChange }: Props<V>): ReactNode {
+export function Select<V extends string>({
+	name,
+	options,
+	value,
+	onChange,
+}: ChoiceProps<V>): ReactNode {
 	const [open, setOpen] = useState(false);
 	const picker = (
 		<Picker
