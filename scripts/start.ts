@@ -1,9 +1,9 @@
 /** Runs the sync server beside Expo's dev server, and stops it when Expo stops. */
-export {};
+import { runExpo } from './expo';
 
 const server = Bun.spawn([process.execPath, 'server/main.ts'], {
 	stdio: ['ignore', 'inherit', 'inherit'],
 });
-process.on('exit', () => server.kill());
-Bun.argv.splice(2, 0, 'start');
-await import('./expo');
+const code = await runExpo(['start', ...Bun.argv.slice(2)]);
+server.kill();
+process.exit(code);
