@@ -11,13 +11,14 @@ export class History {
 	/** How many rows of the log have been replayed. */
 	length = 0;
 	private readonly kinds = new Map<Kind, Map<string, AnyRecord>>();
+	/** Kept in order in place. Readers get a copy, made when one of them asks. */
 	private sorted: Entry[] | undefined;
+	private copy: readonly Entry[] | undefined;
 
 	replay(rows: readonly Row[]): void {
 		if (rows.length > BULK) this.sorted = undefined;
 		for (const { record } of rows) {
-			if (record.kind === 'entry' && this.sorted)
-				this.sorted = this.withEntry(this.sorted, record);
+			if (record.kind === 'entry') this.place(record);
 			const records = this.kinds.get(record.kind) ?? new Map<string, AnyRecord>();
 			this.kinds.set(record.kind, records.set(record.id, record));
 		}
@@ -36,14 +37,16 @@ export class History {
 
 	/** The live entries, newest first. The array is the same until an entry changes. */
 	entries(): readonly Entry[] {
-		return (this.sorted ??= this.all('entry').filter(isLive).sort(newestFirst));
+		this.sorted ??= this.all('entry').filter(isLive).sort(newestFirst);
+		return (this.copy ??= this.sorted.slice());
 	}
 
-	private withEntry(sorted: readonly Entry[], entry: Entry): Entry[] {
-		const next = sorted.slice();
+	private place(entry: Entry): void {
+		const { sorted } = this;
+		this.copy = undefined;
+		if (!sorted) return;
 		const before = this.find('entry', entry.id);
-		if (isLive(before)) next.splice(placeOf(next, before), 1);
-		if (isLive(entry)) next.splice(placeOf(next, entry), 0, entry);
-		return next;
+		if (isLive(before)) sorted.splice(placeOf(sorted, before), 1);
+		if (isLive(entry)) sorted.splice(placeOf(sorted, entry), 0, entry);
 	}
 }

@@ -19,7 +19,8 @@ export function loadedEntries(): readonly Entry[] | undefined {
 /** Reads the history. `gently` leaves room for taps between pages, at the cost of a longer wait. */
 export async function loadHistory({ gently = false } = {}): Promise<void> {
 	try {
-		await ledger().loadHistory(gently ? breathe : undefined);
+		// Sorted now too, so that the first screen to list entries does not wait for that.
+		(await ledger().loadHistory(gently ? breathe : undefined)).entries();
 		useHistoryLoad.setState(({ loads }) => ({ loads: loads + 1, problem: null }));
 	} catch (error) {
 		useHistoryLoad.setState({ problem: explain(error, 'Your history could not be read.') });

@@ -3,6 +3,7 @@ import { Keyboard } from 'react-native';
 
 import { dueWords } from '@/domain/date-words';
 import { type DueChoice, dueAtFor, PARKED_FOR } from '@/domain/waiting';
+import { MINUTE } from '@/domain/zoned-time';
 import { collect } from '@/hooks/use-field';
 import { useBook } from '@/store/book';
 import { useClock } from '@/store/clock';
@@ -24,7 +25,9 @@ const DUE_CHOICES = [
 
 /** The Plan sheet and the Not sure yet sheet, which differ in when they ask. */
 export default function WaitingSheet({ kind }: { kind: 'plan' | 'parked' }): ReactNode {
-	const moment = useClock();
+	// To the minute, like the times shown, so that saving does not redraw the form.
+	const now = useClock((clock) => clock.now - (clock.now % MINUTE));
+	const moment = { now, timeZone: useClock((clock) => clock.timeZone) };
 	const region = useBook((book) => book.region);
 	const saving = useSaving();
 	const { label, amount, decimals, adopt } = usePurchaseFields();
