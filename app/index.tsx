@@ -3,11 +3,8 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { HomeActions } from '@/components/home/home-actions';
-import { LatestEntries } from '@/components/home/latest-entries';
-import { SignInPrompt } from '@/components/home/sign-in-prompt';
-import { SkipAgain } from '@/components/home/skip-again';
+import { HomeLists } from '@/components/home/home-lists';
 import { TotalsStrip } from '@/components/home/totals-strip';
-import { WaitingChips } from '@/components/home/waiting-chips';
 import { Scroller } from '@/components/ui/screen';
 
 export default function Home(): ReactNode {
@@ -17,10 +14,7 @@ export default function Home(): ReactNode {
 			<View className="bg-wash" style={{ height: top }} />
 			<Scroller>
 				<TotalsStrip />
-				<WaitingChips />
-				<SkipAgain />
-				<SignInPrompt />
-				<LatestEntries />
+				<HomeLists />
 			</Scroller>
 			<HomeActions />
 		</View>

@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
 
-import { useBook } from '@/store/book';
+import type { Entry } from '@/domain/records';
 
 import { EntryRow } from '../entries/entry-row';
 import { Blank, Divider } from '../ui/section';
 
 const SHOWN = 5;
 
-export function LatestEntries(): ReactNode {
-	const recent = useBook((book) => book.digest.recent);
+export function LatestEntries({ recent }: { recent: readonly Entry[] }): ReactNode {
 	if (recent.length === 0) {
 		return (
 			<Blank

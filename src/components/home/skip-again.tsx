@@ -17,8 +17,7 @@ import { Chip, ChipGrid } from '../ui/chip';
 const DOUBLE_TAP_MS = 600;
 
 /** The usual skips. They keep their places until the app next comes to the front. */
-function useSteadySkips(): Entry[] {
-	const recent = useBook((book) => book.digest.recent);
+function useSteadySkips(recent: readonly Entry[]): Entry[] {
 	const today = useClock((clock) => clock.today);
 	const [shown, setShown] = useState(() => ({
 		recent,
@@ -59,8 +58,8 @@ function SkipChip({ skip }: { skip: Entry }): ReactNode {
 	);
 }
 
-export function SkipAgain(): ReactNode {
-	const skips = useSteadySkips();
+export function SkipAgain({ recent }: { recent: readonly Entry[] }): ReactNode {
+	const skips = useSteadySkips(recent);
 	if (skips.length === 0) return null;
 	return (
 		<ChipGrid title="Skip again">
