@@ -11,12 +11,12 @@ const SLOW = 900_000;
 
 afterAll(() => rmSync(folder, { recursive: true }));
 
-async function expo(cwd, ...args) {
+async function expo(cwd, variables, ...args) {
 	const env = {
 		...process.env,
 		NODE_ENV: 'production',
 		CI: '1',
-		EXPO_PUBLIC_SYNC_URL: 'https://sync.example',
+		...variables,
 	};
 	const result = await Bun.$`${process.execPath} ${path.resolve('scripts/expo.ts')} ${args}`
 		.cwd(cwd)
@@ -35,6 +35,7 @@ describe('expo export', () => {
 		() =>
 			expo(
 				'.',
+				{},
 				'export',
 				'--platform',
 				'ios',
@@ -70,7 +71,13 @@ describe('expo prebuild', () => {
 		for (const part of ['app.config.ts', 'package.json', 'assets', 'plugins'])
 			cpSync(part, path.join(folder, part), { recursive: true });
 		symlinkSync(path.resolve('node_modules'), path.join(folder, 'node_modules'), 'junction');
-		await expo(folder, 'prebuild', '--no-install');
+		// Only here: in an export, the address would stay in Metro's cache for the next real build.
+		await expo(
+			folder,
+			{ EXPO_PUBLIC_SYNC_URL: 'https://sync.example' },
+			'prebuild',
+			'--no-install'
+		);
 		({ manifest } = await AndroidConfig.Manifest.readAndroidManifestAsync(
 			path.join(folder, 'android/app/src/main/AndroidManifest.xml')
 		));
