@@ -41,6 +41,10 @@ export function waitingList({
 		.sort((a, b) => a.dueAt - b.dueAt);
 }
 
+export function findWaiting({ standing }: Digest, id: string): Waiting | undefined {
+	return waitingList(standing).find((item) => item.id === id);
+}
+
 /** What gets a chip on Home: plans while the countdown is on, and parked items once due. */
 export function chipsOf(
 	waiting: readonly Waiting[],

@@ -6,10 +6,8 @@ import { breathe } from '@/services/foreground';
 
 import { ledger } from './book';
 
-export const useHistoryLoad = create<{ loads: number; problem: string | null }>(() => ({
-	loads: 0,
-	problem: null,
-}));
+/** Set at the end of every load, which is also what tells `useEntries` to look again. */
+export const useHistoryLoad = create<{ problem: string | null }>(() => ({ problem: null }));
 
 /** The live entries, newest first, if the history has been read. */
 export function loadedEntries(): readonly Entry[] | undefined {
@@ -21,7 +19,7 @@ export async function loadHistory({ gently = false } = {}): Promise<void> {
 	try {
 		// Sorted now too, so that the first screen to list entries does not wait for that.
 		(await ledger().loadHistory(gently ? breathe : undefined)).entries();
-		useHistoryLoad.setState(({ loads }) => ({ loads: loads + 1, problem: null }));
+		useHistoryLoad.setState({ problem: null });
 	} catch (error) {
 		useHistoryLoad.setState({ problem: explain(error, 'Your history could not be read.') });
 	}

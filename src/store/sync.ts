@@ -30,10 +30,7 @@ async function syncOnce(): Promise<void> {
 	const progress = progressOf(ledger().head);
 	if (!progress) return;
 	const session = await currentSession();
-	if (!session) {
-		if (progress.session === 'open') await noteLostSession();
-		return;
-	}
+	if (!session) return noteLostSession();
 	const { identity, call } = session;
 	const plus = progress.plusUnsent;
 	if (plus !== null) {

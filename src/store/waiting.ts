@@ -9,7 +9,7 @@ import {
 	PARKED_FOR,
 	type Waiting,
 	WAITING_LIMIT,
-	waitingList,
+	findWaiting,
 } from '@/domain/waiting';
 import { newId } from '@/services/ids';
 
@@ -88,7 +88,7 @@ export function parkPurchase(purchase: Purchase): Promise<void> {
 /** Acts on a question if it is still open; another tab or device may have settled it meanwhile. */
 function settle(id: string, decide: (item: Waiting) => Deed): Promise<void> {
 	return commitUndoable(({ head }) => {
-		const item = waitingList(head.digest.standing).find((open) => open.id === id);
+		const item = findWaiting(head.digest, id);
 		return item ? { detail: item.label, ...decide(item) } : { title: ALREADY_SETTLED };
 	});
 }

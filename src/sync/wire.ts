@@ -16,7 +16,7 @@ const sealed = z.string().regex(/^[A-Za-z0-9+/]*={0,2}$/, 'must be base64');
 const stamp = z.int().nonnegative();
 const encoded = z.string().max(20_000);
 
-const blob = z.object({
+export const sealedBlob = z.object({
 	id: bytes32,
 	updatedAt: stamp,
 	deleted: z.boolean(),
@@ -134,7 +134,7 @@ export const CALLS = {
 		access: 'approved',
 		request: z.object({
 			blobs: z
-				.array(blob)
+				.array(sealedBlob)
 				.max(LIMITS.batchBlobs, `a push can have ${LIMITS.batchBlobs} blobs`),
 		}),
 		response: z.object({ before: stamp, after: stamp }),
@@ -152,13 +152,12 @@ export const CALLS = {
 	},
 } as const;
 
-export const sealedBlob = blob;
 export const failure = z.object({ error: z.string() });
 
 export type CallName = keyof typeof CALLS;
 export type RequestOf<N extends CallName> = z.infer<(typeof CALLS)[N]['request']>;
 export type ResponseOf<N extends CallName> = z.infer<(typeof CALLS)[N]['response']>;
-export type SealedBlob = z.infer<typeof blob>;
+export type SealedBlob = z.infer<typeof sealedBlob>;
 export type Attestation = z.infer<typeof attestation>;
 export type Assertion = z.infer<typeof assertion>;
 export type Grant = z.infer<typeof grant>;

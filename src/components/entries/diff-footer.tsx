@@ -3,25 +3,11 @@ import { View } from 'react-native';
 
 import { diffOf } from '@/domain/entries';
 import type { Decimals } from '@/domain/money/amounts';
-import { useAmountField, type AmountField } from '@/hooks/use-amount-field';
 import type { Field } from '@/hooks/use-field';
 
 import { Button } from '../ui/button';
 import { Figure } from '../ui/figure';
 import { Words } from '../ui/words';
-
-/** The Actual field. Empty is asked about, and never taken for zero. */
-export function useActualField(
-	decimals: Decimals,
-	entry?: { actualMinor: number; decimals: Decimals }
-): AmountField {
-	return useAmountField({
-		decimals,
-		allowZero: true,
-		whenEmpty: 'Enter what you spent, even if it was 0.',
-		initial: entry && { minor: entry.actualMinor, decimals: entry.decimals },
-	});
-}
 
 interface Props {
 	plannedMinor: number | undefined;

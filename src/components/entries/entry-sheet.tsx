@@ -15,10 +15,10 @@ import { AmountInput } from '../form/amount-input';
 import { DeleteButton } from '../sheet/delete-button';
 import { FormSheet, useSaving } from '../sheet/form-sheet';
 import { DayInput } from './day-input';
-import { DiffFooter, useActualField } from './diff-footer';
+import { DiffFooter } from './diff-footer';
 import { FilingInputs } from './filing-inputs';
 import { LabelInput } from './label-input';
-import { usePurchaseFields } from './use-purchase-fields';
+import { useActualField, usePurchaseFields } from './use-purchase-fields';
 
 /** The longest amount that fits a field of half the width. */
 const HALF_WIDTH_CHARACTERS = 7;

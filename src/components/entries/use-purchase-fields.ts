@@ -35,3 +35,16 @@ export function usePurchaseFields(initial?: {
 	};
 	return { label, amount, decimals, adopt };
 }
+
+/** The Actual field. Empty is asked about, and never taken for zero. */
+export function useActualField(
+	decimals: Decimals,
+	entry?: { actualMinor: number; decimals: Decimals }
+): AmountField {
+	return useAmountField({
+		decimals,
+		allowZero: true,
+		whenEmpty: 'Enter what you spent, even if it was 0.',
+		initial: entry && { minor: entry.actualMinor, decimals: entry.decimals },
+	});
+}

@@ -10,8 +10,9 @@ import { collect } from '@/hooks/use-field';
 import { useBook } from '@/store/book';
 import { answer, askLater, cancelWaiting } from '@/store/waiting';
 
-import { DiffFooter, useActualField } from '../entries/diff-footer';
+import { DiffFooter } from '../entries/diff-footer';
 import { FilingInputs } from '../entries/filing-inputs';
+import { useActualField } from '../entries/use-purchase-fields';
 import { AmountInput } from '../form/amount-input';
 import { FormSheet, useSaving } from '../sheet/form-sheet';
 import { Button } from '../ui/button';

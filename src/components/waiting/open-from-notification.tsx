@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { waitingList } from '@/domain/waiting';
+import { findWaiting } from '@/domain/waiting';
 import { notifier } from '@/services/notifier';
 import { useBook } from '@/store/book';
 import { notify } from '@/store/notices';
@@ -11,7 +11,7 @@ import AnswerSheet from './answer-sheet';
 
 function openQuestion(id: string): void {
 	const { digest, device } = useBook.getState();
-	const item = waitingList(digest.standing).find((open) => open.id === id);
+	const item = findWaiting(digest, id);
 	if (item) return openSheet(<AnswerSheet item={item} />);
 	if (device.welcomeSeen) router.dismissTo('/');
 	notify({ title: ALREADY_SETTLED });
